@@ -1,0 +1,164 @@
+import {
+  API_PREFIX,
+  type Input,
+  pathParams,
+  type Reply,
+  type Route,
+  type RouteName,
+  routes,
+  SESSION_HEADER,
+  type Tokens,
+} from '@printshop/contract';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { ApiFailure, toFailure } from './api-failure';
+
+const TIMEOUT_MS = 20_000;
+const FILE_TIMEOUT_MS = 600_000;
+
+/** A Blob in a browser or in Node; the file's address on a phone. */
+export type UploadFile = Blob | { uri: string; name: string; type: string };
+
+export interface CallOptions {
+  files?: UploadFile[];
+  /** From 0 to 1. */
+  onProgress?: (sent: number) => void;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+export type CallArguments<Name extends RouteName> =
+  Input<Name> extends undefined
+    ? [input?: undefined, options?: CallOptions]
+    : [input: Input<Name>, options?: CallOptions];
+
+export interface RefreshTokenStore {
+  read(): Promise<string | undefined>;
+  write(token: string | undefined): Promise<void>;
+}
+
+export interface ClientOptions {
+  /** The server's address; empty for the page's own. */
+  origin: () => string;
+  role: 'customer' | 'staff';
+  /** Without one, the refresh token is an HttpOnly cookie. */
+  tokenStore?: RefreshTokenStore;
+  /** Called when the server has definitely rejected the session. */
+  onSessionEnd?: () => void;
+  onReachable?: (reachable: boolean) => void;
+}
+
+export interface Client {
+  /** Rejects with an ApiFailure. A file route resolves to an empty Blob while its file is being made. */
+  call<Name extends RouteName>(name: Name, ...rest: CallArguments<Name>): Promise<Reply<Name>>;
+  startSession(tokens: Tokens): Promise<void>;
+  endSession(): Promise<void>;
+}
+
+function toRequest(route: Route, input: object | undefined, options: CallOptions): AxiosRequestConfig {
+  const rest: Record<string, unknown> = { ...input };
+  let url = route.path;
+  for (const name of pathParams(route)) {
+    url = url.replace(`:${name}`, encodeURIComponent(String(rest[name])));
+    delete rest[name];
+  }
+  const isFile = typeof route.reply === 'string';
+  const request: AxiosRequestConfig = {
+    url,
+    method: route.method,
+    signal: options.signal,
+    timeout: options.timeoutMs ?? (isFile || route.upload ? FILE_TIMEOUT_MS : TIMEOUT_MS),
+    responseType: isFile ? 'arraybuffer' : 'json',
+  };
+  if (route.method === 'GET') return { ...request, params: rest, paramsSerializer: { indexes: null } };
+  if (!route.upload) return { ...request, data: rest };
+  const form = new FormData();
+  for (const [name, value] of Object.entries(rest)) if (value != null) form.append(name, String(value));
+  for (const file of options.files ?? []) form.append('file', file as Blob);
+  return {
+    ...request,
+    data: form,
+    // Android refuses FormData under axios's default content type. The platform adds the boundary.
+    headers: { 'content-type': 'multipart/form-data' },
+    onUploadProgress: ({ progress }) => options.onProgress?.(progress ?? 0),
+  };
+}
+
+export function createClient({ origin, role, tokenStore, onSessionEnd, onReachable }: ClientOptions): Client {
+  const http = axios.create({ headers: tokenStore ? {} : { [SESSION_HEADER]: 'cookie' } });
+  let accessToken: string | undefined;
+  let refreshing: Promise<void> | undefined;
+  /** Counts sign-ins and sign-outs, so a refresh that one of them overtook is dropped. */
+  let epoch = 0;
+
+  http.interceptors.request.use((request) => {
+    request.baseURL = origin() + API_PREFIX;
+    if (accessToken) request.headers.authorization = `Bearer ${accessToken}`;
+    return request;
+  });
+
+  async function send(route: Route, input: object | undefined, options: CallOptions = {}): Promise<unknown> {
+    try {
+      const { data, status, headers } = await http.request(toRequest(route, input, options));
+      onReachable?.(true);
+      if (typeof route.reply !== 'string') return data;
+      return new Blob(status === 202 ? [] : [data], { type: String(headers['content-type']) });
+    } catch (error) {
+      if (axios.isAxiosError(error) && error.response && typeof route.reply === 'string')
+        error.response.data = await new Response(error.response.data).json().catch(() => undefined);
+      const failure = toFailure(error);
+      if (!axios.isCancel(error)) onReachable?.(failure.code !== 'unreachable');
+      throw new ApiFailure(failure);
+    }
+  }
+
+  async function keep(tokens: Tokens | undefined): Promise<void> {
+    accessToken = tokens?.accessToken;
+    await tokenStore?.write(tokens?.refreshToken);
+  }
+
+  async function renew(): Promise<void> {
+    const startedIn = epoch;
+    try {
+      const route = role === 'staff' ? routes.staffRefresh : routes.refresh;
+      const tokens = (await send(route, { refreshToken: await tokenStore?.read() })) as Tokens;
+      if (epoch === startedIn) await keep(tokens);
+    } catch (error) {
+      if (toFailure(error).code === 'unauthenticated' && epoch === startedIn) {
+        await keep(undefined);
+        onSessionEnd?.();
+      }
+      throw error;
+    } finally {
+      refreshing = undefined;
+    }
+  }
+
+  const refreshOnce = (): Promise<void> => (refreshing ??= renew());
+
+  return {
+    async call(name, ...[input, options]) {
+      const route: Route = routes[name];
+      const attempt = () => send(route, input as object, options) as Promise<Reply<typeof name>>;
+      if (route.access === 'public') return attempt();
+      if (!accessToken) await refreshOnce();
+      const usedToken = accessToken;
+      try {
+        return await attempt();
+      } catch (error) {
+        if (toFailure(error).code !== 'unauthenticated') throw error;
+        if (accessToken === usedToken) await refreshOnce();
+        return attempt();
+      }
+    },
+    async startSession(tokens) {
+      epoch += 1;
+      await keep(tokens);
+    },
+    async endSession() {
+      epoch += 1;
+      const refreshToken = await tokenStore?.read();
+      await keep(undefined);
+      await send(role === 'staff' ? routes.staffSignOut : routes.signOut, { refreshToken });
+    },
+  };
+}

@@ -1,0 +1,155 @@
+import { type Input, type Reply, type Route, type RouteName, routes } from '@printshop/contract';
+import { createApi, fakeBaseQuery, skipToken } from '@reduxjs/toolkit/query/react';
+import { useCallback, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { type Failure, toFailure } from './api-failure';
+import type { CallArguments, Client } from './create-client';
+
+export interface QueryArgument {
+  name: RouteName;
+  input: unknown;
+}
+
+export interface QueryOptions {
+  skip?: boolean;
+  pollingInterval?: number;
+  /** True, or an age in seconds past which a cached reply is fetched again on mount. */
+  refetchOnMountOrArgChange?: boolean | number;
+}
+
+export interface Query<Data> {
+  /** The latest reply, kept while another input loads. */
+  data: Data | undefined;
+  /** The reply to this very input. */
+  currentData: Data | undefined;
+  /** When `data` arrived, on this device's clock. */
+  receivedAt: number | undefined;
+  error: Failure | undefined;
+  isFetching: boolean;
+  refetch: () => void;
+}
+
+type ListName = {
+  [Name in RouteName]: Reply<Name> extends { items: unknown[]; total: number } ? Name : never;
+}[RouteName];
+
+/** `data` is the first page's reply, holding the items of every page loaded so far. */
+export interface PagedQuery<Data> extends Omit<Query<Data>, 'currentData' | 'receivedAt'> {
+  loadMore: () => void;
+}
+
+export interface ActionState {
+  isRunning: boolean;
+  error: Failure | undefined;
+}
+
+export type Action<Name extends RouteName> = (...rest: CallArguments<Name>) => Promise<Reply<Name>>;
+
+const routeOf = (name: RouteName): Route => routes[name];
+const TOPICS = Object.values<Route>(routes).flatMap((route) => [
+  ...(route.reads ?? []),
+  ...(route.changes ?? []),
+]);
+
+/** RTK Query over the route table: any route is a query or an action by its name alone. */
+export function createHooks(client: Client) {
+  const call = client.call as (name: RouteName, input: unknown) => Promise<unknown>;
+  const run = (name: RouteName, input: unknown) =>
+    call(name, input).then(
+      (data) => ({ data }),
+      (error: unknown) => ({ error: toFailure(error) }),
+    );
+  const providesTags = (_reply: unknown, _error: unknown, { name }: QueryArgument) =>
+    routeOf(name).reads ?? [];
+
+  const api = createApi({
+    baseQuery: fakeBaseQuery<Failure>(),
+    tagTypes: [...new Set(TOPICS)],
+    keepUnusedDataFor: 600,
+    refetchOnMountOrArgChange: 5,
+    refetchOnFocus: true,
+    refetchOnReconnect: true,
+    endpoints: (build) => ({
+      one: build.query<unknown, QueryArgument>({
+        queryFn: ({ name, input }) => run(name, input),
+        providesTags,
+      }),
+      pages: build.infiniteQuery<unknown, QueryArgument, number>({
+        infiniteQueryOptions: {
+          initialPageParam: 1,
+          getNextPageParam(last, all, page) {
+            const loaded = (all as Reply<ListName>[]).reduce((count, reply) => count + reply.items.length, 0);
+            const { items, total } = last as Reply<ListName>;
+            return items.length > 0 && loaded < total ? page + 1 : undefined;
+          },
+        },
+        queryFn: ({ queryArg: { name, input }, pageParam }) =>
+          run(name, { ...(input as object), page: pageParam }),
+        providesTags,
+      }),
+    }),
+  });
+
+  function useQuery<Name extends RouteName>(
+    name: Name,
+    ...[input, options]: Input<Name> extends undefined
+      ? [input?: undefined, options?: QueryOptions]
+      : [input: Input<Name> | typeof skipToken, options?: QueryOptions]
+  ): Query<Reply<Name>> {
+    const skip = options?.skip || input === skipToken;
+    const result = api.useOneQuery(skip ? skipToken : { name, input }, options);
+    return {
+      data: (skip ? undefined : result.data) as Reply<Name> | undefined,
+      currentData: result.currentData as Reply<Name> | undefined,
+      receivedAt: result.fulfilledTimeStamp,
+      error: result.error as Failure | undefined,
+      isFetching: result.isFetching,
+      refetch: () => void (skip || result.refetch()),
+    };
+  }
+
+  function usePages<Name extends ListName>(
+    name: Name,
+    input: Omit<Input<Name>, 'page'>,
+    options?: QueryOptions,
+  ): PagedQuery<Reply<Name>> {
+    const result = api.usePagesInfiniteQuery({ name, input }, options);
+    const pages = options?.skip ? undefined : (result.data?.pages as { items: unknown[] }[] | undefined);
+    const data = useMemo(() => pages && { ...pages[0], items: pages.flatMap((page) => page.items) }, [pages]);
+    return {
+      data: data as Reply<Name> | undefined,
+      error: result.error as Failure | undefined,
+      isFetching: result.isFetching,
+      refetch: () => void (options?.skip || result.refetch()),
+      loadMore: () => void (result.hasNextPage && !result.isFetching && result.fetchNextPage()),
+    };
+  }
+
+  /** The action rejects with an ApiFailure, and refetches whatever reads what its route changes. */
+  function useAction<Name extends RouteName>(name: Name): [Action<Name>, ActionState] {
+    const dispatch = useDispatch();
+    const [state, setState] = useState<ActionState>({ isRunning: false, error: undefined });
+    const action = useCallback<Action<Name>>(
+      async (...rest) => {
+        setState({ isRunning: true, error: undefined });
+        try {
+          const reply = await client.call(name, ...rest);
+          setState({ isRunning: false, error: undefined });
+          return reply;
+        } catch (error) {
+          setState({ isRunning: false, error: toFailure(error) });
+          throw error;
+        } finally {
+          // Also after a failure: the change may have been made, and only its reply lost.
+          dispatch(api.util.invalidateTags([...(routeOf(name).changes ?? [])]));
+        }
+      },
+      [dispatch, name],
+    );
+    return [action, state];
+  }
+
+  return { api, useQuery, usePages, useAction };
+}
+
+export { skipToken };

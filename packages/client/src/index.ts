@@ -1,0 +1,4 @@
+export * from './api-failure';
+export * from './create-client';
+export * from './create-hooks';
+export * from './show-failure';

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+/** `operator` admits all staff; `owner` admits owners only. */
+export type Access = 'public' | 'customer' | 'operator' | 'owner';
+
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Under /api/v1, with `:name` for each part that comes from the input. */
+  path: string;
+  access: Access;
+  summary: string;
+  /** One flat object. What the path does not take is the query of a GET, or else the body. */
+  input?: z.ZodObject;
+  /** A schema for JSON, or the media type of a file. */
+  reply: z.ZodType | `${string}/${string}`;
+  /** Makes the body multipart, with files in the field `file`. */
+  upload?: { maxFiles: number; maxBytes: number };
+  /** Raises the limit on a JSON body above 1 MB. */
+  maxBodyBytes?: number;
+  /** Clients refetch a query when an action `changes` something that it `reads`. */
+  reads?: readonly string[];
+  changes?: readonly string[];
+  demoOnly?: true;
+}
+
+export const defineRoutes = <const Table extends Record<string, Route>>(table: Table): Table => table;
+
+export const pathParams = (route: Route): string[] => route.path.match(/(?<=:)\w+/g) ?? [];
+
+export const id = z.uuid('That id is not valid.');
+export const byId = z.object({ id });
+export const cents = z.int().min(0);
+export const moment = z.iso.datetime();
+export const done = z.object({ ok: z.literal(true) });
+
+export const PAGE_SIZE = 30;
+export const page = z.coerce.number<number>().int().min(1).max(100_000).default(1);
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; total: z.ZodInt }> =>
+  z.object({ items: z.array(item), total: z.int() });
+
+/** One line of a person's text. Control characters and broken surrogates cannot be stored or printed. */
+export const text = (max: number, ifEmpty?: string): z.ZodString => {
+  const line = z
+    .string(ifEmpty)
+    .trim()
+    .max(max, `Use at most ${max} characters.`)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Use ordinary characters, on one line.');
+  return ifEmpty ? line.min(1, ifEmpty) : line;
+};

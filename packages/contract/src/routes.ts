@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { addressRoutes } from './addresses';
+import { artworkRoutes } from './artwork';
+import { cartRoutes } from './cart';
+import { checkoutRoutes } from './checkout';
+import { creditRoutes } from './credit';
+import { notificationRoutes } from './notifications';
+import { orderRoutes } from './orders';
+import { productionRoutes } from './production';
+import { shopRoutes } from './shop';
+import { staffRoutes } from './staff';
+import { systemRoutes } from './system';
+import { userRoutes } from './users';
+
+export const API_PREFIX = '/api/v1';
+
+export const routes = {
+  ...addressRoutes,
+  ...artworkRoutes,
+  ...cartRoutes,
+  ...checkoutRoutes,
+  ...creditRoutes,
+  ...notificationRoutes,
+  ...orderRoutes,
+  ...productionRoutes,
+  ...shopRoutes,
+  ...staffRoutes,
+  ...systemRoutes,
+  ...userRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+/** What a caller sends. */
+export type Input<Name extends RouteName> = Routes[Name] extends { input: infer Schema }
+  ? z.input<Schema>
+  : undefined;
+
+/** What a handler receives, once checked. */
+export type ParsedInput<Name extends RouteName> = Routes[Name] extends { input: infer Schema }
+  ? z.output<Schema>
+  : undefined;
+
+export type Reply<Name extends RouteName> = Routes[Name]['reply'] extends z.ZodType
+  ? z.output<Routes[Name]['reply']>
+  : Blob;

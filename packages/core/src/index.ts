@@ -1,0 +1,6 @@
+export * from './inches';
+export * from './money';
+export * from './order-state';
+export * from './repeat-on-sheet';
+export * from './totals';
+export * from './transfer-price';
