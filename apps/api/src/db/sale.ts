@@ -1,0 +1,48 @@
+import type { CartLine, PostalAddress, ShippingRate } from '@printshop/contract';
+import type { Fulfillment, Position, SizeIn, Totals } from '@printshop/core';
+
+// The shapes that quotes, checkouts and orders store as JSON. Changing one takes a migration.
+
+export interface PlannedPiece extends SizeIn {
+  artworkId: string;
+}
+
+/** What one copy of a line prints as. The size is the print file's. */
+export type PrintPlan =
+  | ({ layout: 'whole' } & PlannedPiece)
+  | ({ layout: 'repeat'; piece: PlannedPiece } & SizeIn)
+  | ({ layout: 'placed'; pieces: (PlannedPiece & { positions: Position[] })[] } & SizeIn);
+
+/** A priced line: what the customer is shown, and what the shop needs to make and ship it. */
+export interface SaleLine {
+  shown: Omit<CartLine, 'thumbUrl' | 'problems'>;
+  /** A file's key, or an address when it starts with a slash or a scheme. */
+  thumb: string | null;
+  finishId: string | null;
+  print: PrintPlan | null;
+  artworkIds: string[];
+  leadDays: number;
+  /** Of the whole line. */
+  weightOz: number;
+  isClothing: boolean;
+}
+
+export interface TaxedLine extends SaleLine {
+  discountCents: number;
+  taxCents: number;
+}
+
+/** Everything that a customer agrees to by paying. */
+export interface Sale {
+  lines: TaxedLine[];
+  totals: Totals;
+  fulfillment: Fulfillment;
+  addressId: string | null;
+  address: PostalAddress | null;
+  rate: ShippingRate | null;
+  /** The tax on shipping and handling, which is refunded with them. */
+  feesTaxCents: number;
+  leadDays: number;
+  priority: boolean;
+  cashbackPercent: number;
+}

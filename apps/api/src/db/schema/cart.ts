@@ -1,0 +1,22 @@
+import type { LineChoice } from '@printshop/contract';
+import { bigserial, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { primaryId } from '../columns';
+import { ownerId } from './users';
+
+/** The row that a customer's cart changes and checkouts lock, so they happen one at a time. */
+export const carts = pgTable('carts', {
+  userId: ownerId().primaryKey(),
+  /** Goes up with each change. */
+  version: integer().notNull().default(0),
+});
+
+export const cartLines = pgTable(
+  'cart_lines',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    position: bigserial({ mode: 'number' }),
+    choice: jsonb().$type<LineChoice>().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

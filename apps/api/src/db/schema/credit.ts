@@ -1,0 +1,36 @@
+import { sql } from 'drizzle-orm';
+import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { cents, moment, primaryId } from '../columns';
+import { ownerId } from './users';
+
+/** Append-only. */
+export const creditEntries = pgTable(
+  'credit_entries',
+  {
+    id: primaryId(),
+    userId: ownerId(),
+    label: text({ enum: ['storeCredit', 'cashback'] }).notNull(),
+    amountCents: cents(),
+    reason: text().notNull(),
+    orderId: uuid(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId, table.createdAt)],
+);
+
+/** The ledger's sums, kept so that the database itself refuses an overdraft. */
+export const creditBalances = pgTable(
+  'credit_balances',
+  {
+    userId: ownerId().primaryKey(),
+    storeCreditCents: cents().default(0),
+    cashbackCents: cents().default(0),
+    heldCents: cents().default(0),
+  },
+  ({ storeCreditCents, cashbackCents, heldCents }) => [
+    check(
+      'no_overdraft',
+      sql`${storeCreditCents} >= 0 and ${cashbackCents} >= 0 and ${heldCents} between 0 and ${storeCreditCents} + ${cashbackCents}`,
+    ),
+  ],
+);

@@ -1,0 +1,37 @@
+import type { Handler } from '../http/handle';
+import type { Worker } from '../jobs/job-queue';
+import type { Shop } from '../shop';
+import * as artwork from './artwork/routes';
+import * as cart from './cart/routes';
+import * as checkout from './checkout/routes';
+import * as credit from './credit/routes';
+import * as files from './files/routes';
+import * as notifications from './notifications/routes';
+import * as orders from './orders/routes';
+import * as production from './production/routes';
+import * as rateLimits from './rate-limits/routes';
+import * as sessions from './sessions/routes';
+import * as settings from './settings/routes';
+import * as staff from './staff/routes';
+import * as system from './system/routes';
+import * as users from './users/routes';
+
+const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
+  artwork,
+  cart,
+  checkout,
+  credit,
+  files,
+  notifications,
+  orders,
+  production,
+  rateLimits,
+  sessions,
+  settings,
+  staff,
+  system,
+  users,
+];
+
+export const handlers: Handler[] = features.flatMap((feature) => feature.handlers ?? []);
+export const workers: Worker<Shop>[] = features.flatMap((feature) => feature.workers ?? []);

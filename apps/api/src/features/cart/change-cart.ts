@@ -1,0 +1,99 @@
+import { type Cart, type LineChoice, type LineProblem, MAX_CART_LINES } from '@printshop/contract';
+import { sum } from '@printshop/core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { ApiError, found, invalidField } from '../../api-error';
+import { only, type Tx } from '../../db/database';
+import { cartLines, carts } from '../../db/schema/cart';
+import { checkouts } from '../../db/schema/checkout';
+import { defineJob } from '../../jobs/define-job';
+import type { Shop } from '../../shop';
+import { priceCart, toCart } from './price-cart';
+
+/** The most that a card payment can be, less room for tax and shipping. */
+const MAX_SUBTOTAL_CENTS = 50_000_000;
+
+/** Asks checkout to close the customer's open checkout if its cart has moved on. */
+export const cartChangedJob = defineJob<{ userId: string }>('close-stale-checkout');
+
+/** Takes the customer's lock until the transaction ends, and returns the cart's version after adding `step`. */
+export async function lockCart(tx: Tx, userId: string, step: 0 | 1 = 0): Promise<number> {
+  const rows = await tx
+    .insert(carts)
+    .values({ userId })
+    .onConflictDoUpdate({ target: carts.userId, set: { version: sql`${carts.version} + ${step}` } })
+    .returning();
+  return only(rows).version;
+}
+
+function refusal({ code, message }: LineProblem): ApiError {
+  if (code === 'short_stock') return new ApiError('out_of_stock', message, { fields: { quantity: message } });
+  return code === 'bad_size' ? invalidField('widthIn', message) : new ApiError('not_found', message);
+}
+
+/** Runs a change under the customer's lock. It is undone if a line whose id it returns has a problem. */
+export function changeCart(shop: Shop, userId: string, change: (tx: Tx) => Promise<string[]>): Promise<Cart> {
+  return shop.db.transaction(async (tx) => {
+    await lockCart(tx, userId, 1);
+    const mustBeSound = await change(tx);
+    const lines = await priceCart(tx, userId);
+    const [problem] = lines
+      .filter((line) => mustBeSound.includes(line.shown.id))
+      .flatMap((line) => line.problems);
+    if (problem) throw refusal(problem);
+    if (lines.length > MAX_CART_LINES)
+      throw new ApiError('over_limit', 'A cart holds 1,000 lines. Check out, then start another.');
+    if (mustBeSound.length > 0 && sum(lines.map((line) => line.shown.totalCents)) > MAX_SUBTOTAL_CENTS)
+      throw new ApiError('over_limit', 'A cart holds up to $500,000 of goods. Split the order.');
+    if (await tx.$count(checkouts, and(eq(checkouts.userId, userId), eq(checkouts.status, 'open'))))
+      await shop.jobs.enqueue(tx, cartChangedJob, { userId });
+    return toCart(shop.signer, lines);
+  });
+}
+
+/** Keeps only the fields that belong to the line's kind. */
+function tidy({ kind, quantity, pairedLineId, sku, ...transfer }: LineChoice): LineChoice {
+  if (kind === 'blank' && !sku) throw invalidField('sku', 'A blank needs a SKU.');
+  if (kind === 'transfer' && !transfer.transferProductId)
+    throw invalidField('transferProductId', 'Choose a transfer product.');
+  if (kind === 'transfer' && !transfer.artworkId) throw invalidField('artworkId', 'Choose artwork.');
+  return { kind, quantity, pairedLineId, ...(kind === 'blank' ? { sku } : transfer) };
+}
+
+async function readChoice(tx: Tx, userId: string, id: string): Promise<LineChoice> {
+  const [line] = await tx
+    .select()
+    .from(cartLines)
+    .where(and(eq(cartLines.id, id), eq(cartLines.userId, userId)));
+  return found(line, 'cart line').choice;
+}
+
+export async function addLine(tx: Tx, userId: string, choice: LineChoice): Promise<string> {
+  if (choice.pairedLineId) await readChoice(tx, userId, choice.pairedLineId);
+  return only(
+    await tx
+      .insert(cartLines)
+      .values({ userId, choice: tidy(choice) })
+      .returning(),
+  ).id;
+}
+
+export async function updateLine(
+  tx: Tx,
+  userId: string,
+  id: string,
+  changes: Partial<LineChoice>,
+): Promise<string> {
+  if (changes.pairedLineId) await readChoice(tx, userId, changes.pairedLineId);
+  const choice = tidy({ ...(await readChoice(tx, userId, id)), ...changes });
+  await tx.update(cartLines).set({ choice }).where(eq(cartLines.id, id));
+  return id;
+}
+
+/** Returns the ids that were there to remove. */
+export async function removeLines(tx: Tx, userId: string, ids: string[]): Promise<string[]> {
+  const removed = await tx
+    .delete(cartLines)
+    .where(and(eq(cartLines.userId, userId), inArray(cartLines.id, ids)))
+    .returning({ id: cartLines.id });
+  return removed.map(({ id }) => id);
+}

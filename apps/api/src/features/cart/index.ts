@@ -1,0 +1,3 @@
+export { cartChangedJob, changeCart, lockCart, removeLines } from './change-cart';
+export { priceCart } from './price-cart';
+export type { PricedLine } from './priced-line';

@@ -1,0 +1,56 @@
+import type { Cart } from '@printshop/contract';
+import { sum } from '@printshop/core';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { cartLines } from '../../db/schema/cart';
+import type { Signer } from '../../signer';
+import { readArtworks } from '../artwork';
+import { readVariants } from '../catalog';
+import { pictureUrl } from '../files';
+import { readSettings, type Settings } from '../settings';
+import { priceBlank } from './price-blank';
+import { priceTransfer } from './price-transfer';
+import type { PricedLine, StoredLine } from './priced-line';
+
+function quantitiesBy(lines: StoredLine[], field: 'sku' | 'transferProductId'): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { choice } of lines) {
+    const key = choice[field];
+    if (key) counts.set(key, (counts.get(key) ?? 0) + choice.quantity);
+  }
+  return counts;
+}
+
+/** Prices are never stored in a cart: each read works them out from today's settings and catalog. */
+export async function priceCart(db: Db, userId: string, known?: Settings): Promise<PricedLine[]> {
+  const settings = known ?? (await readSettings(db));
+  const lines = await db
+    .select()
+    .from(cartLines)
+    .where(eq(cartLines.userId, userId))
+    .orderBy(cartLines.position);
+  const units = quantitiesBy(lines, 'sku');
+  const context = {
+    settings,
+    units,
+    pieces: quantitiesBy(lines, 'transferProductId'),
+    artworks: await readArtworks(
+      db,
+      userId,
+      lines.flatMap(({ choice }) => choice.artworkId ?? []),
+    ),
+    variants: await readVariants(db, [...units.keys()]),
+  };
+  return lines.map((line) =>
+    line.choice.kind === 'blank' ? priceBlank(line, context) : priceTransfer(line, context),
+  );
+}
+
+export const toCart = (signer: Signer, lines: PricedLine[]): Cart => ({
+  lines: lines.map(({ shown, thumb, problems }) => ({
+    ...shown,
+    thumbUrl: pictureUrl(signer, thumb),
+    problems,
+  })),
+  subtotalCents: sum(lines.map((line) => line.shown.totalCents)),
+});

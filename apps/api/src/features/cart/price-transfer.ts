@@ -1,0 +1,116 @@
+import type { GangSize, TransferProduct } from '@printshop/contract';
+import {
+  formatSize,
+  isSheetSized,
+  naturalWidthIn,
+  repeatOnSheet,
+  type SizeIn,
+  sizeAtWidth,
+  sizeProblem,
+  unitPriceBySize,
+} from '@printshop/core';
+import type { PrintPlan } from '../../db/sale';
+import type { ArtworkRow } from '../artwork';
+import type { Settings } from '../settings';
+import { flaggedLine, type PricedLine, pricedLine, type StoredLine } from './priced-line';
+
+const FILM_OZ_PER_SQ_IN = 0.004;
+
+export interface TransferContext {
+  settings: Settings;
+  artworks: Map<string, ArtworkRow>;
+  /** The cart's pieces of each transfer product, which set its quantity break. */
+  pieces: Map<string, number>;
+}
+
+interface Layout {
+  print: PrintPlan;
+  piece: SizeIn;
+  detail: string;
+  unitPriceCents: number;
+}
+
+/** Each of these returns a layout, or says why there is none. */
+function layOutBySize(
+  product: TransferProduct,
+  artwork: ArtworkRow,
+  widthIn: number,
+  context: TransferContext,
+): Layout | string {
+  const piece = sizeAtWidth(artwork, widthIn);
+  return (
+    sizeProblem(piece, product.maxWidthIn) ?? {
+      print: { layout: 'whole', artworkId: artwork.id, ...piece },
+      piece,
+      detail: formatSize(piece),
+      unitPriceCents: unitPriceBySize(
+        product,
+        piece,
+        context.settings.breaks,
+        context.pieces.get(product.id) ?? 0,
+      ),
+    }
+  );
+}
+
+function layOutSheet(
+  size: GangSize,
+  artwork: ArtworkRow,
+  widthIn: number | null | undefined,
+): Layout | string {
+  const sheet = { widthIn: size.widthIn, heightIn: size.heightIn };
+  const unitPriceCents = size.priceCents;
+  if (isSheetSized(artwork, sheet) && (widthIn ?? sheet.widthIn) === sheet.widthIn) {
+    const print: PrintPlan = { layout: 'whole', artworkId: artwork.id, ...sheet };
+    return { print, piece: sheet, detail: `${size.label} sheet`, unitPriceCents };
+  }
+  const piece = sizeAtWidth(artwork, widthIn ?? naturalWidthIn(artwork, sheet));
+  const problem = sizeProblem(piece, sheet.widthIn);
+  if (problem) return problem;
+  const copies = repeatOnSheet(piece, sheet).length;
+  if (copies === 0)
+    return `${formatSize(piece)} does not fit on a ${size.label} sheet. Choose a smaller width or a longer sheet.`;
+  const print: PrintPlan = { layout: 'repeat', ...sheet, piece: { artworkId: artwork.id, ...piece } };
+  return { print, piece, detail: `${size.label} sheet, ${copies} at ${formatSize(piece)}`, unitPriceCents };
+}
+
+export function priceTransfer(line: StoredLine, context: TransferContext): PricedLine {
+  const { transferProductId, artworkId, widthIn, gangSize, quantity } = line.choice;
+  const product = context.settings.transferProducts.find(({ id }) => id === transferProductId);
+  const artwork = context.artworks.get(artworkId ?? '');
+  if (!artwork)
+    return flaggedLine(line, 'Missing artwork', {
+      code: 'artwork_missing',
+      message: 'This artwork is not in your library. Choose another.',
+    });
+  const flag = (code: 'discontinued' | 'bad_size', message: string) =>
+    flaggedLine(line, artwork.name, { code, message }, artwork.thumbKey);
+  if (!product) return flag('discontinued', 'The shop does not sell this transfer. Choose another finish.');
+
+  const size = product.gangSizes.find(({ label }) => label === gangSize);
+  if (product.pricingMode === 'gangSheet' && !size) return flag('bad_size', 'Choose one of the sheet sizes.');
+  const layout = size
+    ? layOutSheet(size, artwork, widthIn)
+    : layOutBySize(product, artwork, widthIn ?? 0, context);
+  if (typeof layout === 'string') return flag('bad_size', layout);
+
+  const { print, piece, detail, unitPriceCents } = layout;
+  return pricedLine(
+    line,
+    {
+      title: artwork.name,
+      detail: `${product.name} · ${detail}`,
+      unitPriceCents,
+      ...piece,
+      gangSize: size?.label ?? null,
+    },
+    {
+      thumb: artwork.thumbKey,
+      finishId: product.finishId,
+      print,
+      artworkIds: [artwork.id],
+      leadDays: product.leadDays,
+      weightOz: print.widthIn * print.heightIn * quantity * FILM_OZ_PER_SQ_IN,
+    },
+  );
+}

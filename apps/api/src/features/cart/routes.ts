@@ -1,0 +1,20 @@
+import { found } from '../../api-error';
+import { type Handler, handle } from '../../http/handle';
+import { addLine, changeCart, removeLines, updateLine } from './change-cart';
+import { priceCart, toCart } from './price-cart';
+
+export const handlers: Handler[] = [
+  handle('getCart', async ({ db, signer }, { userId }) => toCart(signer, await priceCart(db, userId))),
+  handle('addCartLine', (shop, { userId, input }) =>
+    changeCart(shop, userId, async (tx) => [await addLine(tx, userId, input)]),
+  ),
+  handle('updateCartLine', (shop, { userId, input: { id, ...changes } }) =>
+    changeCart(shop, userId, async (tx) => [await updateLine(tx, userId, id, changes)]),
+  ),
+  handle('removeCartLine', (shop, { userId, input }) =>
+    changeCart(shop, userId, async (tx) => {
+      found((await removeLines(tx, userId, [input.id]))[0], 'cart line');
+      return [];
+    }),
+  ),
+];

@@ -1,0 +1,1 @@
+export { addCredit, holdCredit, readBalance, releaseCredit, spendCredit } from './ledger';

@@ -1,0 +1,64 @@
+import type { Balance } from '@printshop/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { ApiError } from '../../api-error';
+import type { Db, Tx } from '../../db/database';
+import { creditBalances as balances, creditEntries } from '../../db/schema/credit';
+
+type Entry = Omit<typeof creditEntries.$inferInsert, 'id'>;
+
+const unheld = sql`${balances.storeCreditCents} + ${balances.cashbackCents} - ${balances.heldCents}`;
+
+/** Includes what is held: a customer has one open checkout at most, and a new one releases it. */
+export async function readBalance(db: Db, userId: string): Promise<Balance> {
+  const [row] = await db.select().from(balances).where(eq(balances.userId, userId));
+  const { storeCreditCents = 0, cashbackCents = 0 } = row ?? {};
+  return { storeCreditCents, cashbackCents, balanceCents: storeCreditCents + cashbackCents };
+}
+
+/** Appends an entry of either sign. Refuses to take more than is there and unheld. */
+export async function addCredit(tx: Tx, entry: Entry): Promise<void> {
+  const { userId, label, amountCents } = entry;
+  if (amountCents === 0) return;
+  const field = `${label}Cents` as const;
+  await tx.insert(balances).values({ userId }).onConflictDoNothing();
+  const changed = await tx
+    .update(balances)
+    .set({ [field]: sql`${balances[field]} + ${amountCents}` })
+    .where(and(eq(balances.userId, userId), sql`least(${balances[field]}, ${unheld}) + ${amountCents} >= 0`))
+    .returning();
+  if (changed.length === 0)
+    throw new ApiError('conflict', 'The customer does not have that much credit free.');
+  await tx.insert(creditEntries).values(entry);
+}
+
+export async function holdCredit(tx: Tx, userId: string, cents: number): Promise<void> {
+  if (cents === 0) return;
+  const changed = await tx
+    .update(balances)
+    .set({ heldCents: sql`${balances.heldCents} + ${cents}` })
+    .where(and(eq(balances.userId, userId), sql`${unheld} >= ${cents}`))
+    .returning();
+  if (changed.length === 0)
+    throw new ApiError('quote_changed', 'Your credit has changed. Check the new total.');
+}
+
+export async function releaseCredit(tx: Tx, userId: string, cents: number): Promise<void> {
+  if (cents === 0) return;
+  await tx
+    .update(balances)
+    .set({ heldCents: sql`${balances.heldCents} - ${cents}` })
+    .where(eq(balances.userId, userId));
+}
+
+/** Spends a hold, store credit before cashback. */
+export async function spendCredit(
+  tx: Tx,
+  cents: number,
+  entry: Omit<Entry, 'label' | 'amountCents'>,
+): Promise<void> {
+  if (cents === 0) return;
+  await releaseCredit(tx, entry.userId, cents);
+  const fromStoreCredit = Math.min(cents, (await readBalance(tx, entry.userId)).storeCreditCents);
+  await addCredit(tx, { ...entry, label: 'storeCredit', amountCents: -fromStoreCredit });
+  await addCredit(tx, { ...entry, label: 'cashback', amountCents: fromStoreCredit - cents });
+}

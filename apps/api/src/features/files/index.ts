@@ -1,0 +1,3 @@
+export { fileUrl, pictureUrl } from './file-url';
+export { sendFile } from './send-file';
+export { withScratch } from './with-scratch';

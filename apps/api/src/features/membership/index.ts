@@ -1,0 +1,1 @@
+export { setMembership, vipPercent } from './membership';

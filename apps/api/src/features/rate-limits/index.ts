@@ -1,0 +1,1 @@
+export { countAttempt, forgetAttempts, type Limit } from './count-attempt';

@@ -1,0 +1,3 @@
+export { identifyCaller } from './access-token';
+export { checkPassword, hashPassword } from './check-password';
+export { endAllSessions, endSession, refreshSession, startSession } from './refresh-token';

@@ -1,0 +1,1 @@
+export { installSettings, readSettings, type Settings } from './read-settings';

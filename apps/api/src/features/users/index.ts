@@ -1,0 +1,2 @@
+export { readAddress } from './addresses';
+export { createUser } from './create-user';

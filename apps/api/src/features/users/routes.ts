@@ -1,0 +1,58 @@
+import type { Reply } from '@printshop/contract';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema/users';
+import { type Call, type Handler, handle, OK } from '../../http/handle';
+import { work } from '../../jobs/work';
+import type { Shop } from '../../shop';
+import { countAttempt, type Limit } from '../rate-limits';
+import { checkPassword, startSession } from '../sessions';
+import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
+import { createUser } from './create-user';
+import { readUser } from './read-user';
+import { mailResetLink, mailResetLinkJob, resetPassword } from './reset-password';
+
+const REGISTRATIONS: Limit = { name: 'registrations', max: 100, perMinutes: 60 };
+const RESETS_FROM_ONE_PLACE: Limit = { name: 'resets from one place', max: 30, perMinutes: 60 };
+const RESETS_FOR_ONE_EMAIL: Limit = { name: 'resets for one email', max: 5, perMinutes: 60 };
+
+async function signInAs(
+  shop: Shop,
+  userId: string,
+  call: Omit<Call<'signIn'>, 'input'>,
+): Promise<Reply<'signIn'>> {
+  return { ...(await startSession(shop, userId, 'customer', call)), user: await readUser(shop.db, userId) };
+}
+
+export const handlers: Handler[] = [
+  handle('register', async (shop, call) => {
+    await countAttempt(shop, REGISTRATIONS, call.request.ip);
+    return signInAs(shop, await createUser(shop.db, call.input), call);
+  }),
+  handle('signIn', async (shop, call) => {
+    const [account] = await shop.db.select().from(users).where(eq(users.email, call.input.email));
+    const { id } = await checkPassword(shop, { ...call.input, ip: call.request.ip }, account);
+    return signInAs(shop, id, call);
+  }),
+  handle('requestPasswordReset', async (shop, { input: { email }, request }) => {
+    await countAttempt(shop, RESETS_FROM_ONE_PLACE, request.ip);
+    await countAttempt(shop, RESETS_FOR_ONE_EMAIL, email);
+    const [user] = await shop.db.select({ userId: users.id }).from(users).where(eq(users.email, email));
+    if (user) await shop.jobs.enqueue(shop.db, mailResetLinkJob, user);
+    return OK;
+  }),
+  handle('resetPassword', async (shop, call) => {
+    await countAttempt(shop, RESETS_FROM_ONE_PLACE, call.request.ip);
+    return signInAs(shop, await resetPassword(shop, call.input.token, call.input.password), call);
+  }),
+  handle('getMe', ({ db }, { userId }) => readUser(db, userId)),
+
+  handle('listAddresses', async ({ db }, { userId }) => {
+    const items = await listAddresses(db, userId);
+    return { items, total: items.length };
+  }),
+  handle('addAddress', ({ db }, { userId, input }) => addAddress(db, userId, input)),
+  handle('updateAddress', ({ db }, { userId, input }) => updateAddress(db, userId, input)),
+  handle('deleteAddress', ({ db }, { userId, input }) => deleteAddress(db, userId, input.id).then(() => OK)),
+];
+
+export const workers = [work(mailResetLinkJob, mailResetLink)];

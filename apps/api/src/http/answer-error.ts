@@ -1,0 +1,23 @@
+import { ERROR_STATUS, type ErrorBody } from '@printshop/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from '../api-error';
+
+function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
+  if (error instanceof ApiError) return error.body;
+  if (error.statusCode === 413) return { code: 'too_large', message: 'That request is too large.' };
+  // Fastify's own refusals: broken JSON, an unknown content type, a bad URL.
+  if (
+    error.statusCode &&
+    error.statusCode < 500 &&
+    (error.code?.startsWith('FST_') || error instanceof SyntaxError)
+  )
+    return { code: 'invalid_input', message: `The request could not be read: ${error.message}` };
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  return { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const body = describe(error, request);
+  if (typeof body.retryAfterSeconds === 'number') void reply.header('retry-after', body.retryAfterSeconds);
+  void reply.code(ERROR_STATUS[body.code]).type('application/json').send({ error: body });
+}

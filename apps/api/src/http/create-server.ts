@@ -1,0 +1,47 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { routes } from '@printshop/contract';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import type { Shop } from '../shop';
+import { answerError } from './answer-error';
+import type { Handler } from './handle';
+import { registerRoute } from './register-route';
+import { servePages } from './serve-pages';
+
+export async function createServer(shop: Shop, handlers: Handler[]): Promise<FastifyInstance> {
+  const unhandled = Object.keys(routes).filter((name) => !handlers.some((handler) => handler.name === name));
+  if (unhandled.length > 0) throw new Error(`These routes have no handler: ${unhandled.join(', ')}`);
+
+  const server = fastify({
+    loggerInstance: shop.log.child(
+      {},
+      { level: shop.config.LOG_LEVEL === 'info' ? 'warn' : shop.config.LOG_LEVEL },
+    ) as FastifyBaseLogger,
+    // Query strings carry signatures, so requests are never logged whole.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
+  });
+  server.setErrorHandler(answerError);
+  // Many clients send a JSON content type with no body on DELETE, and on POSTs that take no input.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  await server.register(cookie);
+  await server.register(multipart, { throwFileSizeLimit: false });
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        // A phone on the shop's own network opens the demo over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  for (const handler of handlers) registerRoute(server, shop, handler);
+  await servePages(server);
+  return server;
+}

@@ -1,0 +1,62 @@
+import { API_PREFIX, type Route, routes } from '@printshop/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ApiError } from '../api-error';
+import { withScratch } from '../features/files';
+import { identifyCaller } from '../features/sessions';
+import type { Shop } from '../shop';
+import type { Caller, Handler } from './handle';
+import { receiveUpload } from './receive-upload';
+
+const ADMITTED: Record<Exclude<Route['access'], 'public'>, Caller['role'][]> = {
+  customer: ['customer'],
+  operator: ['operator', 'owner'],
+  owner: ['owner'],
+};
+
+function parseInput(route: Route, request: FastifyRequest, sent: unknown): unknown {
+  if (sent != null && (typeof sent !== 'object' || Array.isArray(sent)))
+    throw new ApiError('invalid_input', 'Send a JSON object.');
+  const parsed = route.input?.safeParse({ ...sent, ...(request.params as object) });
+  if (!parsed?.error) return parsed?.data;
+  const { issues } = parsed.error;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of issues.slice(0, 50)) fields[path.join('.')] ??= message;
+  const [field = '', message = ''] = Object.entries(fields)[0] ?? [];
+  if (field in (request.params as object)) throw new ApiError('not_found', 'That was not found.');
+  // The contract's own messages are whole sentences; zod's need the field's name.
+  throw new ApiError('invalid_input', message.endsWith('.') ? message : `${field}: ${message}`, { fields });
+}
+
+export function registerRoute(server: FastifyInstance, shop: Shop, { name, run }: Handler): void {
+  const route: Route = routes[name];
+  if (route.demoOnly && shop.config.kind !== 'demo') return;
+  const identities = new WeakMap<FastifyRequest, object>();
+
+  server.route({
+    method: route.method,
+    url: API_PREFIX + route.path,
+    bodyLimit: route.maxBodyBytes,
+    // Runs before the body is read.
+    async onRequest(request) {
+      if (route.access === 'public') return;
+      const { role, subjectId, sessionId } = await identifyCaller(shop, request);
+      if (!ADMITTED[route.access].includes(role))
+        throw new ApiError('forbidden', 'This login may not do that.');
+      identities.set(request, { sessionId, [role === 'customer' ? 'userId' : 'staffId']: subjectId });
+    },
+    handler(request, reply) {
+      void reply.header('cache-control', 'no-store');
+      const call = { request, reply, ...identities.get(request) };
+      const { upload } = route;
+      if (!upload)
+        return run(shop, {
+          ...call,
+          input: parseInput(route, request, route.method === 'GET' ? request.query : request.body),
+        });
+      return withScratch(shop, async (folder) => {
+        const { fields, files } = await receiveUpload(request, upload, folder);
+        return run(shop, { ...call, files, input: parseInput(route, request, fields) });
+      });
+    },
+  });
+}

@@ -1,0 +1,79 @@
+import { describe, expect, test } from 'vitest';
+import { PASSWORD, refusal } from './callers';
+import { testShop } from './test-shop';
+
+describe('sessions', () => {
+  const shop = testShop({ env: { RATE_LIMITS: 'on' } });
+
+  test('a refresh token stays good until its successor is used, and a replay then ends the session', async () => {
+    const { refreshToken: first } = await shop.customer();
+    const refresh = (refreshToken) => shop.guest().call('refresh', { refreshToken });
+    const { refreshToken: second } = await refresh(first);
+    expect(second).not.toBe(first);
+    expect((await refresh(first)).refreshToken).toBe(second);
+    const { refreshToken: third } = await refresh(second);
+    expect((await refusal(refresh(first))).code).toBe('unauthenticated');
+    expect((await refusal(refresh(third))).code).toBe('unauthenticated');
+  });
+
+  test('signing out ends the access token at once', async () => {
+    const pat = await shop.customer();
+    await pat.call('signOut', { refreshToken: pat.refreshToken });
+    expect((await refusal(pat.call('getMe'))).code).toBe('unauthenticated');
+  });
+
+  test('a reset link works once, and signs other devices out', async () => {
+    const pat = await shop.customer();
+    const { call } = shop.guest();
+    await call('requestPasswordReset', { email: pat.email.toUpperCase() });
+    const link = () => shop.mail.find((mail) => mail.to === pat.email)?.text;
+    await expect.poll(link).toContain(`${shop.url}/reset?token=`);
+    const reset = { token: /token=(\S+)/.exec(link())[1], password: 'a new password' };
+    expect((await call('resetPassword', reset)).user.id).toBe(pat.id);
+    expect((await refusal(call('resetPassword', reset))).message).toMatch(/expired or was already used/);
+    expect((await refusal(pat.call('getMe'))).code).toBe('unauthenticated');
+    expect((await refusal(call('signIn', { email: pat.email, password: PASSWORD }))).code).toBe(
+      'wrong_credentials',
+    );
+  });
+
+  test('guessing is stopped after ten tries, even with the right password', async () => {
+    const { email } = await shop.customer();
+    const attempt = (password) => refusal(shop.guest().call('signIn', { email, password }));
+    for (let guess = 0; guess < 10; guess++)
+      expect((await attempt(`guess ${guess}`)).code).toBe('wrong_credentials');
+    expect((await attempt(PASSWORD)).code).toBe('rate_limited');
+  });
+
+  test("no customer reaches another's artwork, files, cart or orders", async () => {
+    const [pat, other] = [await shop.customer(), await shop.customer()];
+    const artwork = await pat.upload();
+    await pat.addTransfer({ artworkId: artwork.id });
+    const order = await pat.pay();
+    const { lines } = await pat.addTransfer({ artworkId: artwork.id });
+    const { quoteId } = await pat.call('quoteCart', { fulfillment: 'pickup' });
+    const attempts = [
+      other.call('getArtwork', { id: artwork.id }),
+      other.call('renameArtwork', { id: artwork.id, name: 'Mine' }),
+      other.call('deleteArtwork', { id: artwork.id }),
+      other.addTransfer({ artworkId: artwork.id }),
+      other.call('updateCartLine', { id: lines[0].id, quantity: 5 }),
+      other.call('removeCartLine', { id: lines[0].id }),
+      other.call('beginCheckout', { quoteId }),
+      other.call('getCheckout', { orderId: order.id }),
+      other.call('getOrder', { id: order.id }),
+    ];
+    for (const failure of await Promise.all(attempts.map(refusal))) expect(failure.code).toBe('not_found');
+
+    const bare = artwork.originalUrl.split('?')[0];
+    const status = async (url, who) =>
+      (await fetch(shop.url + url, { headers: who && { authorization: `Bearer ${who.accessToken}` } }))
+        .status;
+    expect([
+      await status(artwork.originalUrl),
+      await status(bare, pat),
+      await status(bare),
+      await status(bare, other),
+    ]).toEqual([200, 200, 401, 404]);
+  });
+});

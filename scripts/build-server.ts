@@ -1,0 +1,31 @@
+import { chmodSync, cpSync, readFileSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+
+/** The root's dependencies are exactly those that cannot be bundled. */
+const external = Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies);
+
+export async function buildServer(): Promise<void> {
+  rmSync('dist/migrations', { recursive: true, force: true });
+  cpSync('apps/api/migrations', 'dist/migrations', { recursive: true });
+  await build({
+    entryPoints: {
+      printshop: 'apps/api/src/cli/printshop.ts',
+      'embedded-worker': 'apps/api/src/db/embedded-worker.ts',
+      'heavy-worker': 'apps/api/src/pool/heavy-worker.ts',
+    },
+    outdir: 'dist',
+    chunkNames: '[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: [...external, 'pg-native'],
+    // Bundled CommonJS packages expect these two.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url), __dirname = import.meta.dirname;",
+    },
+    logLevel: 'warning',
+  });
+  chmodSync('dist/printshop.js', 0o755);
+}

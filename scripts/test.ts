@@ -1,0 +1,29 @@
+import { spawnSync } from 'node:child_process';
+import { findChromium } from './find-chromium';
+import { installProgram } from './find-program';
+import { findPostgres } from './start-postgres';
+
+function run(command: string): void {
+  console.log(`\n> ${command}`);
+  const { status } = spawnSync(command, { stdio: 'inherit', shell: true });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+if (!findChromium()) installProgram('chromium', '--cask google-chrome');
+if (!findChromium()) run('playwright install chromium');
+if (!findPostgres()) installProgram('postgresql', 'postgresql@17');
+if (!findPostgres() && process.env.CI === 'true') {
+  console.error('PostgreSQL could not be installed, and CI may leave no test out.');
+  process.exit(1);
+}
+
+run('npm run --silent lint');
+run('npm run --silent types');
+run('tsx scripts/check-migrations.ts');
+run('vitest run');
+run('playwright test');
+
+if (!findPostgres())
+  console.warn(
+    '\nPostgreSQL could not be installed, so the suites named "on PostgreSQL" were left out. They show as skipped above.',
+  );
