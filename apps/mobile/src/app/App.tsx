@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { createStore } from '../data/store';
+import { ToastHost, useIsDark } from '../ui';
+import { Navigator } from './Navigator';
+import { usePush } from './use-push';
+
+function Shell(): ReactElement {
+  usePush();
+  return (
+    <SafeAreaProvider>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      <Navigator />
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}
+
+export function App(): ReactElement {
+  const [store] = useState(createStore);
+  return (
+    <Provider store={store}>
+      <Shell />
+    </Provider>
+  );
+}

@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { scheme } from '../../app.json';
+import { type ScreenParams, TABS } from '../data/navigation';
+import { apiOrigin } from '../platform/api-origin';
+import { useColors, useIsDark } from '../ui';
+import { ScreenGate } from './ScreenGate';
+import { screens } from './screens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const all = Object.entries(screens).map(([name, screen]) => ({ name, ...screen }));
+const tabs = TABS.flatMap((tab) => all.filter(({ name }) => name === tab));
+const stacked = all.filter((screen) => !tabs.includes(screen));
+const pathsOf = (list: typeof all): Record<string, string> =>
+  Object.fromEntries(list.map(({ name, path }) => [name, path]));
+
+export const navigationRef = createNavigationContainerRef<ScreenParams>();
+
+const linking = {
+  prefixes: [`${scheme}://`, apiOrigin()],
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) } },
+} as LinkingOptions<ScreenParams>;
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map((screen) => (
+        <Tab.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+          {() => <ScreenGate {...screen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { page, surface, text, line, action } = useColors();
+  const colors = {
+    background: page,
+    card: surface,
+    text,
+    border: line,
+    primary: action,
+    notification: action,
+  };
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {stacked.map((screen) => (
+          <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+            {() => <ScreenGate {...screen} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

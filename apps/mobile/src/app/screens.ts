@@ -1,0 +1,22 @@
+import type { ScreenTable } from '../data/navigation';
+import { accountScreens } from '../features/account/screens';
+import { artworkScreens } from '../features/artwork/screens';
+import { builderScreens } from '../features/builder/screens';
+import { cartScreens } from '../features/cart/screens';
+import { catalogScreens } from '../features/catalog/screens';
+import { homeScreens } from '../features/home/screens';
+import { orderScreens } from '../features/orders/screens';
+import { paymentScreens } from '../features/payment/screens';
+import { signInScreens } from '../features/sign-in/screens';
+
+export const screens: ScreenTable = {
+  ...accountScreens,
+  ...artworkScreens,
+  ...builderScreens,
+  ...cartScreens,
+  ...catalogScreens,
+  ...homeScreens,
+  ...orderScreens,
+  ...paymentScreens,
+  ...signInScreens,
+};

@@ -1,0 +1,16 @@
+import { createClient, createHooks } from '@printshop/client';
+import { apiOrigin } from '../platform/api-origin';
+import { tokenStore } from '../platform/token-store';
+
+/** The store fills these in, since it is built on the client. */
+export const clientEvents: { onSessionEnd?: () => void; onReachable?: (reachable: boolean) => void } = {};
+
+export const client = createClient({
+  origin: apiOrigin,
+  role: 'customer',
+  tokenStore,
+  onSessionEnd: () => clientEvents.onSessionEnd?.(),
+  onReachable: (reachable) => clientEvents.onReachable?.(reachable),
+});
+
+export const { api, useQuery, usePages, useAction } = createHooks(client);

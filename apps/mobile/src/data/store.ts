@@ -1,0 +1,42 @@
+import { combineSlices, configureStore, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { storage } from '../platform/storage';
+import { api, clientEvents } from './api';
+import { drafts } from './drafts';
+import { session } from './session';
+import { uploads } from './uploads';
+
+const KEPT = ['session', 'drafts'] as const;
+
+const combined = combineSlices(api, session, drafts, uploads);
+type State = ReturnType<typeof combined>;
+
+/** Nothing of one customer is left for the next. */
+function reducer(state: State | undefined, action: UnknownAction): State {
+  const owner = state?.session?.draftOwnerId;
+  const changesHands =
+    session.actions.signedOut.match(action) ||
+    (session.actions.signedIn.match(action) && owner && owner !== action.payload);
+  return combined(changesHands && state ? { api: state.api } : state, action);
+}
+
+/** One for each launch of the app. */
+export function createStore(): Store<State> {
+  const store = configureStore({
+    reducer,
+    preloadedState: Object.fromEntries(
+      KEPT.map((name) => [name, JSON.parse(storage.read(name) ?? 'null') ?? undefined]),
+    ) as State,
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware),
+  });
+  let previous = store.getState();
+  store.subscribe(() => {
+    const [before, now] = [previous, store.getState()];
+    previous = now;
+    for (const name of KEPT) if (now[name] !== before[name]) storage.write(name, JSON.stringify(now[name]));
+    if (before.session.userId && now.session.userId !== before.session.userId)
+      store.dispatch(api.util.resetApiState());
+  });
+  clientEvents.onSessionEnd = () => store.dispatch(session.actions.expired());
+  return store;
+}

@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Follows a value once it has stopped changing. */
+export function useDebounced<Value extends string | number>(value: Value, delayMs: number): Value {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return settled;
+}

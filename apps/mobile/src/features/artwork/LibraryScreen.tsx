@@ -1,0 +1,69 @@
+import type { Artwork } from '@printshop/contract';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
+import { usePages } from '../../data/api';
+import { countOf, formatDate } from '../../data/format';
+import { Box, EmptyState, Tap, Text, Thumb } from '../../ui';
+import { List } from '../../ui/List';
+import { NO_ARTWORK } from '../../widgets/ArtworkPicker';
+import { Pending } from '../../widgets/Pending';
+import { Screen } from '../../widgets/Screen';
+import { UploadButton } from '../../widgets/UploadButton';
+import { UploadProgress } from '../../widgets/UploadProgress';
+import { ArtworkSheet } from './ArtworkSheet';
+
+function ArtworkTile({ artwork, onPress }: { artwork: Artwork; onPress: () => void }): ReactElement {
+  return (
+    <Tap card label={`Open ${artwork.name}`} onPress={onPress} pad={8} gap={8}>
+      <Thumb url={artwork.thumbUrl} label={`Thumbnail of ${artwork.name}`} />
+      <Box padX={4}>
+        <Text variant="strong" numberOfLines={1}>
+          {artwork.name}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {`${artwork.widthPx} × ${artwork.heightPx} px\n${formatDate(artwork.createdAt)}`}
+        </Text>
+      </Box>
+    </Tap>
+  );
+}
+
+export default function LibraryScreen(): ReactElement {
+  const library = usePages('listArtwork', {});
+  const [open, setOpen] = useState<Artwork>();
+  const { items = [], total = 0 } = library.data ?? {};
+  const upload = <UploadButton kind="primary" many />;
+  return (
+    <Screen title="Artwork" scroll={false}>
+      <List
+        items={items}
+        minColumnWidth={160}
+        onEndReached={library.loadMore}
+        renderItem={(artwork) => <ArtworkTile artwork={artwork} onPress={() => setOpen(artwork)} />}
+        header={
+          <Box gap={12}>
+            {total > 0 && (
+              <Box row gap={12}>
+                <Text tone="secondary" grow>
+                  {countOf(total, 'design')}
+                </Text>
+                {upload}
+              </Box>
+            )}
+            <UploadProgress />
+          </Box>
+        }
+        empty={
+          library.data ? (
+            <EmptyState icon={Images} message={NO_ARTWORK}>
+              {upload}
+            </EmptyState>
+          ) : (
+            <Pending of={[library]} heights={[230, 230]} columns={2} />
+          )
+        }
+      />
+      {open && <ArtworkSheet artwork={open} onClose={() => setOpen(undefined)} />}
+    </Screen>
+  );
+}

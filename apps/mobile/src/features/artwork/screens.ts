@@ -1,0 +1,11 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../../data/navigation';
+
+export const artworkScreens: ScreenTable = {
+  Artwork: {
+    path: 'artwork',
+    title: 'Artwork',
+    needsSignIn: 'Sign in to upload and keep your artwork.',
+    component: lazy(() => import('./LibraryScreen')),
+  },
+};

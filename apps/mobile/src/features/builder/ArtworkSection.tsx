@@ -1,0 +1,40 @@
+import type { Artwork } from '@printshop/contract';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
+import { useNavigate } from '../../data/navigation';
+import { useIsSignedIn } from '../../data/session';
+import { Box, Button, Text } from '../../ui';
+import { ArtworkPicker } from '../../widgets/ArtworkPicker';
+import { UploadButton } from '../../widgets/UploadButton';
+import { UploadProgress } from '../../widgets/UploadProgress';
+import type { SectionProps } from './section-props';
+
+export function ArtworkSection({ data: { artwork }, change }: SectionProps): ReactElement {
+  const navigation = useNavigate();
+  const isSignedIn = useIsSignedIn();
+  const [isPicking, setPicking] = useState(false);
+  function choose({ id }: Artwork): void {
+    setPicking(false);
+    change({ artworkId: id });
+  }
+  return (
+    <Box gap={8}>
+      {artwork && (
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {artwork.name} · {artwork.widthPx} × {artwork.heightPx} px
+        </Text>
+      )}
+      <Box row gap={8}>
+        <UploadButton grow kind={artwork ? 'secondary' : 'primary'} onUploaded={choose} />
+        <Button
+          grow
+          label="Library"
+          icon={Images}
+          onPress={() => (isSignedIn ? setPicking(true) : navigation.navigate('SignIn'))}
+        />
+      </Box>
+      <UploadProgress />
+      {isPicking && <ArtworkPicker onPick={choose} onClose={() => setPicking(false)} />}
+    </Box>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useParams } from '../../data/navigation';
+import { useDebounced } from '../../data/use-debounced';
+import type { BackdropKind } from '../../ui';
+import { Pending } from '../../widgets/Pending';
+import { Screen } from '../../widgets/Screen';
+import { ArtworkSection } from './ArtworkSection';
+import { BuilderPreview } from './BuilderPreview';
+import { FinishSection } from './FinishSection';
+import { PreflightNotices } from './PreflightNotices';
+import { PriceBar } from './PriceBar';
+import { planTransfer } from './plan-transfer';
+import { QuantitySection } from './QuantitySection';
+import { SizeSection } from './SizeSection';
+import { useBuilderDraft } from './use-builder-draft';
+
+const PRICE_DEBOUNCE_MS = 150;
+const TITLES = { dtf: 'DTF transfer', uvdtf: 'UV-DTF transfer', specialty: 'Specialty transfer' };
+
+export default function BuilderScreen(): ReactElement {
+  const title = TITLES[useParams('Builder').type] ?? 'Transfer';
+  const { draft, change, drop, data, queries } = useBuilderDraft();
+  const [backdrop, setBackdrop] = useState<BackdropKind>('checker');
+  const settledWidthIn = useDebounced(draft.widthIn, PRICE_DEBOUNCE_MS);
+  if (!data)
+    return (
+      <Screen title={title}>
+        <Pending of={queries} heights={[240, 48, 120, 96]} />
+      </Screen>
+    );
+
+  // The preview follows the finger; prices and warnings wait for it to rest.
+  const plan = planTransfer(draft, data);
+  const settled = planTransfer({ ...draft, widthIn: settledWidthIn }, data);
+  const section = { draft, change, data, plan };
+  return (
+    <Screen
+      title={title}
+      pinned={
+        <BuilderPreview plan={plan} artwork={data.artwork} backdrop={backdrop} onBackdrop={setBackdrop} />
+      }
+      footer={<PriceBar shop={data.shop} shown={settled} plan={plan} onSaved={drop} />}
+    >
+      <ArtworkSection {...section} />
+      <PreflightNotices {...section} plan={settled} />
+      <FinishSection {...section} />
+      <SizeSection {...section} />
+      <QuantitySection {...section} plan={settled} />
+    </Screen>
+  );
+}

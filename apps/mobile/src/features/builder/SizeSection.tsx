@@ -1,0 +1,98 @@
+import { formatCents, isSheetSized, MIN_WIDTH_IN, roundIn } from '@printshop/core';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { countOf } from '../../data/format';
+import { Box, Chip, Notice, NumberField, Section, Segmented, Slider, Text } from '../../ui';
+import type { SectionProps } from './section-props';
+
+const MODES = [
+  { value: 'bySize', label: 'By size' },
+  { value: 'gangSheet', label: 'Gang sheet' },
+] as const;
+
+const RAIL = { horizontal: true, showsHorizontalScrollIndicator: false, contentContainerStyle: { gap: 8 } };
+
+function WidthControls({
+  draft,
+  change,
+  data: { artwork, shop },
+  plan: { product, piece, problem },
+}: SectionProps): ReactElement {
+  const setWidth = (widthIn: number): void => change({ widthIn: roundIn(widthIn) });
+  const presets =
+    product.goesOn === 'fabric' ? shop.placements.filter(({ widthIn }) => widthIn <= product.maxWidthIn) : [];
+  return (
+    <Box gap={4}>
+      <Box row align="flex-start" gap={12}>
+        <Box grow>
+          <NumberField label="Width" unit="in" decimals={2} value={draft.widthIn} onChange={setWidth} />
+        </Box>
+        <Box grow>
+          <NumberField
+            label={artwork ? 'Height (locked to shape)' : 'Height'}
+            unit="in"
+            decimals={2}
+            readOnly={Boolean(artwork)}
+            value={piece.heightIn}
+            onChange={(heightIn) => change({ heightIn })}
+          />
+        </Box>
+      </Box>
+      <Slider
+        label="Width slider"
+        value={draft.widthIn}
+        min={MIN_WIDTH_IN}
+        max={product.maxWidthIn}
+        step={0.25}
+        onChange={setWidth}
+      />
+      {problem !== null && <Notice tone="error" message={problem} />}
+      <ScrollView {...RAIL}>
+        {presets.map(({ id, name, widthIn }) => (
+          <Chip key={id} label={`${name} ${widthIn} in`} onPress={() => setWidth(widthIn)} />
+        ))}
+      </ScrollView>
+    </Box>
+  );
+}
+
+export function SizeSection(props: SectionProps): ReactElement {
+  const { change, data, plan } = props;
+  const { product, sheet } = plan;
+  const sheets = data.products.find(
+    (other) => other.finishId === product.finishId && other.pricingMode === 'gangSheet',
+  );
+  const ownSize = sheets?.gangSizes.find((size) => data.artwork && isSheetSized(data.artwork, size));
+  return (
+    <Section title="Size">
+      {sheets && (
+        <Segmented
+          label="Pricing"
+          options={MODES}
+          value={product.pricingMode}
+          onChange={(mode) => change({ mode, ...(ownSize && { gangSize: ownSize.label }) })}
+        />
+      )}
+      {sheet && (
+        <>
+          <ScrollView {...RAIL}>
+            {product.gangSizes.map(({ label, priceCents }) => (
+              <Chip
+                key={label}
+                label={`${label} · ${formatCents(priceCents)}`}
+                selected={label === sheet.label}
+                onPress={() => change({ gangSize: label })}
+              />
+            ))}
+          </ScrollView>
+          <Text variant="caption" tone="secondary">
+            {sheet.isFinished
+              ? 'Your file is the size of this sheet, so it prints as it is.'
+              : `${countOf(sheet.positions.length, 'piece')} on each sheet at this width.`}
+          </Text>
+        </>
+      )}
+      {!sheet?.isFinished && <WidthControls {...props} />}
+    </Section>
+  );
+}

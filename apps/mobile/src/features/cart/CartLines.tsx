@@ -1,0 +1,92 @@
+import { type CartLine, MAX_QUANTITY } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useAction, useQuery } from '../../data/api';
+import { useNavigate } from '../../data/navigation';
+import { Box, Card, IconButton, Notice, Stepper, Text, Thumb } from '../../ui';
+
+const SAVE_AFTER_MS = 350;
+
+function CartLineCard({ line }: { line: CartLine }): ReactElement {
+  const { id, title } = line;
+  const navigation = useNavigate();
+  const [update, updating] = useAction('updateCartLine');
+  const [remove, removing] = useAction('removeCartLine');
+  const type =
+    useQuery('listTransferProducts').data?.items.find((product) => product.id === line.transferProductId)
+      ?.type ?? 'dtf';
+  const error = updating.error ?? removing.error;
+
+  // What the customer is typing shows at once, and is saved when they pause.
+  const [typed, setTyped] = useState<number>();
+  useEffect(() => {
+    if (!typed) return undefined;
+    const timer = setTimeout(
+      () => update({ id, quantity: typed }).catch(() => setTyped(undefined)),
+      SAVE_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [typed, id, update]);
+  if (typed === line.quantity && !updating.isRunning) setTyped(undefined);
+
+  return (
+    <Card pad={12}>
+      <Box row align="flex-start" gap={12}>
+        <Thumb url={line.thumbUrl} size={72} />
+        <Box grow>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {line.detail}
+          </Text>
+          <Text variant="caption" tone="secondary" figures>
+            {formatCents(line.unitPriceCents)} each
+          </Text>
+        </Box>
+        <Text variant="strong" figures>
+          {formatCents(line.totalCents)}
+        </Text>
+      </Box>
+      {line.problems.map(({ code, message }) => (
+        <Notice key={code} tone="error" message={message} />
+      ))}
+      {error && <Notice tone="error" message={error.message} />}
+      <Box row>
+        <Box grow>
+          <Stepper
+            label={`Quantity of ${title}`}
+            value={typed ?? line.quantity}
+            max={MAX_QUANTITY}
+            onChange={setTyped}
+          />
+        </Box>
+        {line.kind === 'transfer' && (
+          <IconButton
+            label={`Edit ${title}`}
+            icon={Pencil}
+            onPress={() => navigation.push('Builder', { type, lineId: id })}
+          />
+        )}
+        <IconButton
+          label={`Remove ${title}`}
+          icon={Trash}
+          disabled={removing.isRunning}
+          onPress={() => remove({ id }).catch(() => undefined)}
+        />
+      </Box>
+    </Card>
+  );
+}
+
+export function CartLines({ lines }: { lines: CartLine[] }): ReactElement {
+  return (
+    <Box gap={12}>
+      {lines.map((line) => (
+        <CartLineCard key={line.id} line={line} />
+      ))}
+    </Box>
+  );
+}

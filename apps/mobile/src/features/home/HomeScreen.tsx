@@ -1,0 +1,64 @@
+import { formatCents } from '@printshop/core';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useQuery } from '../../data/api';
+import { useOpenTab } from '../../data/navigation';
+import { useIsSignedIn, useMe } from '../../data/session';
+import { Badge, Box, Button, Card, Icon, Section, Text, useIsWide } from '../../ui';
+import { OrderCard } from '../../widgets/OrderCard';
+import { ProductTiles } from '../../widgets/ProductTiles';
+import { Screen } from '../../widgets/Screen';
+import { UploadProgress } from '../../widgets/UploadProgress';
+import { CutoffCard } from './CutoffCard';
+
+function RecentOrders(): ReactElement | null {
+  const openTab = useOpenTab();
+  const orders = useQuery('listOrders', {}, { skip: !useIsSignedIn() }).data?.items.slice(0, 4) ?? [];
+  if (orders.length === 0) return null;
+  return (
+    <Section
+      title="Recent orders"
+      action={<Button kind="quiet" label="All orders" onPress={() => openTab('Orders')} />}
+    >
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 12 }}>
+        {orders.map((order) => (
+          <Box key={order.id} style={{ width: 279 }}>
+            <OrderCard order={order} />
+          </Box>
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+function CreditCard(): ReactElement | null {
+  const me = useMe().data;
+  if (!me) return null;
+  return (
+    <Card row>
+      <Icon icon={Wallet} tone="secondary" />
+      <Text variant="strong">Store credit</Text>
+      <Box grow>{me.vipStatus === 'active' && <Badge tone="vip" label="VIP" />}</Box>
+      <Text variant="title" figures>
+        {formatCents(me.storeCreditCents + me.cashbackCents)}
+      </Text>
+    </Card>
+  );
+}
+
+export default function HomeScreen(): ReactElement {
+  return (
+    <Screen>
+      <Box gap={12} style={useIsWide() && { marginTop: 16 }}>
+        <CutoffCard />
+        <UploadProgress />
+      </Box>
+      <RecentOrders />
+      <Section title="Start an order">
+        <ProductTiles />
+      </Section>
+      <CreditCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../../data/navigation';
+
+declare module '../../data/navigation' {
+  interface Screens {
+    Order: { id: string };
+  }
+}
+
+export const orderScreens: ScreenTable = {
+  Orders: {
+    path: 'orders',
+    title: 'Orders',
+    needsSignIn: 'Sign in to track and repeat your orders.',
+    component: lazy(() => import('./OrdersScreen')),
+  },
+  Order: {
+    path: 'orders/:id',
+    title: 'Order',
+    needsSignIn: 'Sign in to see this order.',
+    component: lazy(() => import('./OrderScreen')),
+  },
+};

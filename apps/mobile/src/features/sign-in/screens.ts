@@ -1,0 +1,17 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../../data/navigation';
+
+declare module '../../data/navigation' {
+  interface Screens {
+    SignIn: undefined;
+    Register: undefined;
+    /** With a token, from the mailed link, it asks for the new password. */
+    Reset: { token?: string } | undefined;
+  }
+}
+
+export const signInScreens: ScreenTable = {
+  SignIn: { path: 'sign-in', title: 'Sign in', component: lazy(() => import('./SignInScreen')) },
+  Register: { path: 'register', title: 'Create account', component: lazy(() => import('./RegisterScreen')) },
+  Reset: { path: 'reset', title: 'Reset password', component: lazy(() => import('./ResetScreen')) },
+};

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Box } from './Box';
+import { Icon, type IconType } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { TARGET, type Tone, useColors } from './theme';
+
+const KINDS = {
+  /** One to a screen. */
+  primary: { fill: 'action', tone: 'surface' },
+  secondary: { fill: 'surface', border: 'inputBorder', tone: 'text' },
+  quiet: { tone: 'text' },
+  danger: { fill: 'error', tone: 'surface' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  /** A fuller label for screen readers, where several buttons read alike. */
+  spokenAs?: string;
+  onPress: () => unknown;
+  kind?: keyof typeof KINDS;
+  icon?: IconType;
+  busy?: boolean;
+  disabled?: boolean;
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  spokenAs,
+  onPress,
+  kind = 'secondary',
+  icon,
+  busy,
+  disabled,
+  grow,
+}: ButtonProps): ReactElement {
+  const { tone, ...look } = KINDS[kind];
+  const colors = useColors();
+  const isBare = kind === 'quiet' && !icon;
+  return (
+    <Tap
+      label={spokenAs ?? label}
+      onPress={() => busy || onPress()}
+      disabled={disabled}
+      aria-busy={busy}
+      {...look}
+      row
+      grow={grow}
+      gap={8}
+      padX={kind === 'quiet' ? 8 : 16}
+      padY={8}
+      justify="center"
+      radius="control"
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon icon={icon} tone={tone} />
+      )}
+      <Text variant="strong" tone={tone} align="center" style={isBare && { textDecorationLine: 'underline' }}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconType;
+  onPress: () => unknown;
+  tone?: Tone;
+  disabled?: boolean;
+  /** A count in the corner. Put it in the label too. */
+  count?: number;
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  tone,
+  disabled,
+  count = 0,
+}: IconButtonProps): ReactElement {
+  return (
+    <Tap
+      label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      align="center"
+      justify="center"
+      radius="control"
+      style={{ width: TARGET }}
+    >
+      <Icon icon={icon} tone={tone} size={22} />
+      {count > 0 && (
+        <Box
+          fill="text"
+          radius="round"
+          padX={4}
+          style={{ position: 'absolute', top: 4, right: 2, minWidth: 18 }}
+        >
+          <Text
+            variant="label"
+            tone="page"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={{ fontSize: 11 }}
+          >
+            {count > 99 ? '99+' : count}
+          </Text>
+        </Box>
+      )}
+    </Tap>
+  );
+}

@@ -1,0 +1,47 @@
+// Outside the kit's index, so that only screens with long lists load FlashList.
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Box } from './Box';
+import { MAX_PAGE_WIDTH, useIsWide } from './theme';
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** Lays items out in as many columns of at least this width as fit. */
+  minColumnWidth?: number;
+  header?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A list or grid that mounts only the rows in view. Put it in a Screen with `scroll={false}`. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  minColumnWidth,
+  header,
+  empty,
+  onEndReached,
+}: Props<Item>): ReactElement {
+  const { width } = useWindowDimensions();
+  const gutter = useIsWide() ? 24 : 16;
+  const contentWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * gutter;
+  const columns = minColumnWidth ? Math.max(1, Math.floor(contentWidth / minColumnWidth)) : 1;
+  return (
+    <FlashList
+      key={columns}
+      data={items}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <Box style={{ padding: 6, flexGrow: 1 }}>{renderItem(item)}</Box>}
+      ListHeaderComponent={header && <Box style={{ padding: 6 }}>{header}</Box>}
+      ListEmptyComponent={empty && <Box style={{ padding: 6 }}>{empty}</Box>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: (width - contentWidth) / 2 - 6, paddingBottom: 24 }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+import { Image, type ImageProps } from 'react-native';
+import { apiOrigin } from '../platform/api-origin';
+import { Backdrop } from './Backdrop';
+import { Box } from './Box';
+import { Icon } from './Icon';
+
+interface PictureProps extends Omit<ImageProps, 'source' | 'alt'> {
+  /** As the API gives it. */
+  url: string;
+  /** Empty when text beside the picture already names it. */
+  label: string;
+}
+
+export const absoluteUrl = (url: string): string => (url.startsWith('/') ? apiOrigin() + url : url);
+
+/** Fills its parent unless given a style. */
+export function Picture({ url, label, style, ...rest }: PictureProps): ReactElement {
+  return (
+    <Image
+      source={{ uri: absoluteUrl(url) }}
+      {...(label ? { 'aria-label': label, accessible: true } : { 'aria-hidden': true })}
+      resizeMode="contain"
+      {...rest}
+      style={style ?? { width: '100%', height: '100%' }}
+    />
+  );
+}
+
+/** A square thumbnail on the checkerboard. Without `size` it takes its parent's width. */
+export function Thumb({
+  url,
+  label = '',
+  size,
+}: {
+  url: string | null;
+  label?: string;
+  size?: number;
+}): ReactElement {
+  const shape = size ? { width: size, height: size } : ({ width: '100%', aspectRatio: 1 } as const);
+  if (!url)
+    return (
+      <Box fill="well" radius="control" align="center" justify="center" style={shape}>
+        <Icon icon={ImageOff} tone="secondary" />
+      </Box>
+    );
+  return (
+    <Backdrop
+      radius={size && size < 56 ? 'small' : 'control'}
+      square={size ? 5 : 8}
+      pad={size ? 4 : 12}
+      style={shape}
+    >
+      <Picture url={url} label={label} />
+    </Backdrop>
+  );
+}

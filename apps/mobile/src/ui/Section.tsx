@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Box, type Children } from './Box';
+import { Text } from './Text';
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: Children;
+  children: Children;
+}): ReactElement {
+  return (
+    <Box gap={8}>
+      <Box row gap={8}>
+        <Text variant="heading" level={2} grow>
+          {title}
+        </Text>
+        {action}
+      </Box>
+      {children}
+    </Box>
+  );
+}

@@ -1,0 +1,71 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box, type Children } from './Box';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { FLOATING, RADIUS, useColors, useIsWide } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Stays in view below the scrolling content. */
+  footer?: Children;
+  /** For a form: a stray tap outside does not throw away what was typed. */
+  holdsInput?: boolean;
+  children: Children;
+}
+
+/** Open while it is rendered: a bottom sheet on a phone, a dialog in a wide window. */
+export function Sheet({ title, onClose, footer, holdsInput, children }: Props): ReactElement {
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const shape = isWide
+    ? ({ borderRadius: RADIUS.sheet, width: 560, maxHeight: '85%', alignSelf: 'center' } as const)
+    : {
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+        paddingBottom: insets.bottom,
+        marginTop: insets.top + 32,
+      };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          justifyContent: isWide ? 'center' : 'flex-end',
+          backgroundColor: useColors().scrim,
+        }}
+      >
+        {!holdsInput && (
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        )}
+        <Box fill="page" style={[FLOATING, shape, { flexShrink: 1 }]}>
+          <Box row gap={8} style={{ paddingLeft: 16, paddingRight: 4, paddingTop: 12 }}>
+            <Text variant="title" level={2} grow numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} onPress={onClose} />
+          </Box>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: 16, gap: 16 }}>
+            {children}
+          </ScrollView>
+          {Boolean(footer) && (
+            <Box pad={16} gap={8} style={{ paddingTop: 8 }}>
+              {footer}
+            </Box>
+          )}
+        </Box>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,103 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { DeviceSlider } from '../platform/DeviceSlider';
+import type { SliderProps } from '../platform/types';
+import { Box } from './Box';
+import { IconButton } from './Button';
+import { Field, type FieldProps } from './Field';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+interface NumberFieldProps extends Omit<FieldProps, 'value' | 'onChange'> {
+  value: number;
+  /** Called with each number typed. An empty field is 0. */
+  onChange: (value: number) => void;
+  decimals?: 0 | 2;
+  unit?: string;
+}
+
+/** Keeps half-typed text such as "10." on screen for as long as it still means `value`. */
+export function NumberField({
+  value,
+  onChange,
+  decimals = 0,
+  unit,
+  ...field
+}: NumberFieldProps): ReactElement {
+  const [typed, setTyped] = useState<string>();
+  const allowed = decimals === 0 ? /^\d{0,6}$/ : /^\d{0,4}(\.\d{0,2})?$/;
+  const read = (text: string): number => Number(text) || 0;
+  return (
+    <Field
+      inputMode={decimals === 0 ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      after={
+        unit !== undefined && (
+          <Text tone="secondary" style={{ paddingRight: 12, flexShrink: 0 }}>
+            {unit}
+          </Text>
+        )
+      }
+      {...field}
+      value={typed !== undefined && read(typed) === value ? typed : String(value)}
+      onChangeText={(text) => {
+        // Some keypads offer only a comma for the decimal point.
+        const plain = text.trim().replace(',', decimals === 0 ? '' : '.');
+        if (!allowed.test(plain)) return;
+        setTyped(plain);
+        onChange(read(plain));
+      }}
+      onBlur={(event) => {
+        setTyped(undefined);
+        field.onBlur?.(event);
+      }}
+    />
+  );
+}
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min?: number;
+  max: number;
+  disabled?: boolean;
+  onChange: (value: number) => void;
+}
+
+/** While its field is being retyped, it can report a value under `min`. Leaving the field corrects that. */
+export function Stepper({ label, value, min = 1, max, disabled, onChange }: StepperProps): ReactElement {
+  return (
+    <Box style={{ width: 152 }}>
+      <NumberField
+        label={label}
+        hideLabel
+        centered
+        readOnly={disabled}
+        value={value}
+        onChange={(typed) => onChange(Math.min(typed, max))}
+        onBlur={() => value < min && onChange(min)}
+        before={
+          <IconButton
+            label={`Fewer: ${label}`}
+            icon={Minus}
+            disabled={disabled || value <= min}
+            onPress={() => onChange(value - 1)}
+          />
+        }
+        after={
+          <IconButton
+            label={`More: ${label}`}
+            icon={Plus}
+            disabled={disabled || value >= max}
+            onPress={() => onChange(value + 1)}
+          />
+        }
+      />
+    </Box>
+  );
+}
+
+export function Slider(props: Omit<SliderProps, 'color'>): ReactElement {
+  return <DeviceSlider {...props} color={useColors().measure} />;
+}

@@ -1,0 +1,66 @@
+import type { Artwork } from '@printshop/contract';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import Upload from 'lucide-react-native/icons/upload';
+import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
+import { useNavigate } from '../data/navigation';
+import { useIsSignedIn } from '../data/session';
+import { useUploads } from '../data/uploads';
+import { filePicker } from '../platform/file-picker';
+import { Button, ListRow, Notice, Sheet, toast } from '../ui';
+
+interface Props {
+  label?: string;
+  kind?: 'primary' | 'secondary';
+  many?: boolean;
+  grow?: boolean;
+  onUploaded?: (artwork: Artwork) => void;
+}
+
+/** Picks files and starts their uploads, which UploadProgress shows. A guest is asked to sign in first. */
+export function UploadButton({
+  label = 'Upload',
+  kind,
+  many = false,
+  grow,
+  onUploaded,
+}: Props): ReactElement {
+  const navigation = useNavigate();
+  const isSignedIn = useIsSignedIn();
+  const { upload } = useUploads();
+  const [sheet, setSheet] = useState<'sources' | 'denied'>();
+
+  async function pick(source: 'photos' | 'files'): Promise<void> {
+    const files = await filePicker
+      .pick(source, many)
+      .catch(() => toast("That file couldn't be opened. Try another."));
+    setSheet(files === 'denied' ? 'denied' : undefined);
+    if (Array.isArray(files)) upload(files, (artwork) => onUploaded?.(artwork));
+  }
+
+  function start(): void {
+    if (!isSignedIn) navigation.navigate('SignIn');
+    else if (filePicker.sources.length > 1) setSheet('sources');
+    else void pick('files');
+  }
+
+  return (
+    <>
+      <Button label={label} kind={kind} grow={grow} icon={Upload} onPress={start} />
+      {sheet && (
+        <Sheet title="Upload artwork" onClose={() => setSheet(undefined)}>
+          {sheet === 'denied' && (
+            <Notice
+              tone="warning"
+              message="Photo access is off. Open Settings, tap Photos and allow access, or choose from Files."
+              action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+            />
+          )}
+          <ListRow label="Photos" icon={Images} onPress={() => pick('photos')} />
+          <ListRow label="Files" icon={FolderOpen} onPress={() => pick('files')} />
+        </Sheet>
+      )}
+    </>
+  );
+}

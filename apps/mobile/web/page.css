@@ -1,0 +1,41 @@
+/* The family names are the PostScript names of the phone's font files, so one theme serves both. */
+@font-face {
+  font-family: Inter-Regular;
+  font-weight: 400;
+  font-display: swap;
+  src: url("@fontsource-variable/inter/files/inter-latin-wght-normal.woff2");
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  font-weight: 600;
+  font-display: swap;
+  src: url("@fontsource-variable/inter/files/inter-latin-wght-normal.woff2");
+}
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  font-weight: 700;
+  font-display: swap;
+  src: url("@fontsource-variable/bricolage-grotesque/files/bricolage-grotesque-latin-wght-normal.woff2");
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: light-dark(#f7f6f3, #111114);
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+  overflow: hidden;
+}
+:focus-visible {
+  outline: 2px solid light-dark(#00708f, #4cc7ea);
+  outline-offset: 2px;
+}
+/* A field draws its own ring, around its unit too. */
+input:not([type="range"]):focus-visible,
+textarea:focus-visible {
+  outline: none;
+}

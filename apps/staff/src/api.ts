@@ -1,0 +1,25 @@
+import { notifications } from '@mantine/notifications';
+import { createClient, createHooks, toFailure } from '@printshop/client';
+import { configureStore } from '@reduxjs/toolkit';
+import { setupListeners } from '@reduxjs/toolkit/query';
+
+export const client = createClient({ origin: () => '', role: 'staff', onSessionEnd: () => onSessionEnd() });
+export const { api, useQuery, usePages, useAction } = createHooks(client);
+
+export const store = configureStore({
+  reducer: { [api.reducerPath]: api.reducer },
+  middleware: (defaults) => defaults().concat(api.middleware),
+});
+setupListeners(store.dispatch);
+
+const selectMe = api.endpoints.one.select({ name: 'getStaffMe', input: undefined });
+
+/** Drops everything loaded, which brings back the sign-in page. */
+function onSessionEnd(): void {
+  if (selectMe(store.getState()).data) store.dispatch(api.util.resetApiState());
+}
+
+/** For the failure of an action that has no form to show it in. */
+export function reportFailure(error: unknown): void {
+  notifications.show({ color: 'red', role: 'alert', message: toFailure(error).message, autoClose: 10_000 });
+}
