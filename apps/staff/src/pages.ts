@@ -1,0 +1,12 @@
+import { ListChecks } from 'lucide-react';
+import { lazy } from 'react';
+import type { Page } from './page';
+
+/** Every page of the back office. Within a group, the menu keeps this order. */
+export const pages: Page[] = [
+  {
+    path: '/',
+    component: lazy(() => import('./floor/QueuePage')),
+    menu: { group: 'Floor', label: 'Queue', icon: ListChecks, key: 'q' },
+  },
+];
