@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { watchConnection } from '../data/connection';
 import { createStore } from '../data/store';
 import { ToastHost, useIsDark } from '../ui';
 import { Navigator } from './Navigator';
@@ -20,6 +21,7 @@ function Shell(): ReactElement {
 
 export function App(): ReactElement {
   const [store] = useState(createStore);
+  useEffect(() => watchConnection(store.dispatch), [store]);
   return (
     <Provider store={store}>
       <Shell />

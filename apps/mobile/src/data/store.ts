@@ -1,13 +1,14 @@
 import { combineSlices, configureStore, type Store, type UnknownAction } from '@reduxjs/toolkit';
 import { storage } from '../platform/storage';
 import { api, clientEvents } from './api';
+import { offline } from './connection';
 import { drafts } from './drafts';
 import { session } from './session';
 import { uploads } from './uploads';
 
 const KEPT = ['session', 'drafts'] as const;
 
-const combined = combineSlices(api, session, drafts, uploads);
+const combined = combineSlices(api, offline, session, drafts, uploads);
 type State = ReturnType<typeof combined>;
 
 /** Nothing of one customer is left for the next. */
@@ -16,7 +17,7 @@ function reducer(state: State | undefined, action: UnknownAction): State {
   const changesHands =
     session.actions.signedOut.match(action) ||
     (session.actions.signedIn.match(action) && owner && owner !== action.payload);
-  return combined(changesHands && state ? { api: state.api } : state, action);
+  return combined(changesHands && state ? { api: state.api, offline: state.offline } : state, action);
 }
 
 /** One for each launch of the app. */

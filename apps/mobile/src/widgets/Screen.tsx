@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TABS } from '../data/navigation';
 import { Box, Card, type Children, MAX_PAGE_WIDTH, useColors, useIsWide } from '../ui';
 import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
 
 const NARROW_WIDTH = 560;
 const SIDE_PANE_WIDTH = 440;
@@ -104,6 +105,7 @@ export function Screen({
   const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={[{ flex: 1, backgroundColor: colors.page }, safe]}>
+      <OfflineBanner />
       <Header {...header} maxWidth={maxWidth} />
       <Box role="main" grow>
         {body}

@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
+import { useOffline } from '../data/connection';
 import { useNavigate } from '../data/navigation';
 import { useIsSignedIn } from '../data/session';
 import { useUploads } from '../data/uploads';
@@ -28,6 +29,7 @@ export function UploadButton({
 }: Props): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
+  const isOffline = useOffline();
   const { upload } = useUploads();
   const [sheet, setSheet] = useState<'sources' | 'denied'>();
 
@@ -47,7 +49,14 @@ export function UploadButton({
 
   return (
     <>
-      <Button label={label} kind={kind} grow={grow} icon={Upload} onPress={start} />
+      <Button
+        label={isOffline ? 'Reconnect to upload' : label}
+        disabled={isOffline}
+        kind={kind}
+        grow={grow}
+        icon={Upload}
+        onPress={start}
+      />
       {sheet && (
         <Sheet title="Upload artwork" onClose={() => setSheet(undefined)}>
           {sheet === 'denied' && (
