@@ -1,28 +1,36 @@
 import { type Failure, toFailure } from '@printshop/client';
 import { type Artwork, MAX_UPLOAD_BYTES } from '@printshop/contract';
-import { createSlice, type Dispatch, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { createSlice, nanoid, type PayloadAction, type Store } from '@reduxjs/toolkit';
+import { useSelector, useStore } from 'react-redux';
 import type { PickedFile } from '../platform/types';
 import { api, client } from './api';
 
 const RETRY_DELAYS_MS = [500, 1500, 4000];
 const WORTH_RETRYING: Failure['code'][] = ['unreachable', 'unavailable', 'internal'];
+/** Leaves some of a browser's six connections for thumbnails and prices. */
+const AT_ONCE = 3;
 
 export interface Upload {
   id: string;
   name: string;
+  /** From 0 to 1. */
   sent: number;
   failure?: string;
   /** Present when the failure was not the file's fault. */
   retry?: () => void;
 }
 
+type UploadsState = { uploads: Record<string, Upload> };
+
 export const uploads = createSlice({
   name: 'uploads',
-  initialState: {} as Record<string, Upload>,
+  initialState: {} as UploadsState['uploads'],
   reducers: {
+    queued(state, { payload }: PayloadAction<Upload[]>) {
+      for (const upload of payload) state[upload.id] = upload;
+    },
     moved(state, { payload }: PayloadAction<Upload>) {
-      state[payload.id] = payload;
+      if (state[payload.id]) state[payload.id] = payload;
     },
     ended(state, { payload }: PayloadAction<string>) {
       delete state[payload];
@@ -30,49 +38,82 @@ export const uploads = createSlice({
   },
 });
 
-/** `id` goes to the server, so that a retry after a lost reply makes no duplicate. */
-async function send(
-  dispatch: Dispatch,
-  picked: PickedFile,
-  onDone: (artwork: Artwork) => void,
-  id = nanoid(),
-): Promise<void> {
-  const show = (state: Omit<Upload, 'id' | 'name'>) =>
-    void dispatch(uploads.actions.moved({ id, name: picked.name, ...state }));
+interface Job {
+  /** Goes to the server, so that a retry after a lost reply makes no duplicate. */
+  id: string;
+  picked: PickedFile;
+  onDone: (artwork: Artwork) => void;
+}
+
+async function send(store: Store<UploadsState>, job: Job): Promise<void> {
+  const { id, picked, onDone } = job;
+  const show = (state: Partial<Upload>): void =>
+    void store.dispatch(uploads.actions.moved({ id, name: picked.name, sent: 0, ...state }));
   if ((picked.bytes ?? 0) > MAX_UPLOAD_BYTES)
-    return show({ sent: 0, failure: 'That file is over 50 MB. Send a smaller one.' });
+    return show({ failure: 'That file is over 50 MB. Send a smaller one.' });
+
+  // Canceling an upload or signing out takes it off the list.
+  const isWanted = (): boolean => id in store.getState().uploads;
+  const sending = new AbortController();
+  const stopWatching = store.subscribe(() => isWanted() || sending.abort());
   for (const delayMs of [...RETRY_DELAYS_MS, undefined]) {
-    show({ sent: 0 });
+    if (!isWanted()) break;
+    show({});
     try {
       const artwork = await client.call(
         'uploadArtwork',
         { uploadId: id },
-        { files: [picked.file], onProgress: (sent) => show({ sent }) },
+        { files: [picked.file], signal: sending.signal, onProgress: (sent) => show({ sent }) },
       );
-      dispatch(api.util.invalidateTags(['artwork']));
-      dispatch(uploads.actions.ended(id));
-      return onDone(artwork);
+      store.dispatch(api.util.invalidateTags(['artwork']));
+      store.dispatch(uploads.actions.ended(id));
+      onDone(artwork);
+      break;
     } catch (error) {
       const { code, message } = toFailure(error);
-      if (!WORTH_RETRYING.includes(code)) return show({ sent: 0, failure: message });
-      if (delayMs === undefined)
-        return show({ sent: 0, failure: message, retry: () => void send(dispatch, picked, onDone, id) });
-      await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
+      const mayPass = WORTH_RETRYING.includes(code);
+      if (!mayPass || delayMs === undefined) {
+        show({ failure: message, retry: mayPass ? () => void send(store, job) : undefined });
+        break;
+      }
+      if (isWanted()) await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
     }
   }
+  stopWatching();
+}
+
+/** `onDone` is called for each file as it finishes, with its place among `files`. One failure stops no other. */
+export type StartUploads = (files: PickedFile[], onDone: (artwork: Artwork, index: number) => void) => void;
+
+/** Unlike `useUploads`, it does not render again as uploads progress. */
+export function useStartUploads(): StartUploads {
+  const store = useStore<UploadsState>();
+  return (files, onDone) => {
+    const waiting = files.map(
+      (picked, index): Job => ({ id: nanoid(), picked, onDone: (artwork) => onDone(artwork, index) }),
+    );
+    store.dispatch(
+      uploads.actions.queued(waiting.map(({ id, picked }) => ({ id, name: picked.name, sent: 0 }))),
+    );
+    async function sendInTurn(): Promise<void> {
+      for (let job = waiting.shift(); job; job = waiting.shift()) await send(store, job);
+    }
+    for (let lane = 0; lane < AT_ONCE; lane++) void sendInTurn();
+  };
 }
 
 interface Uploads {
   inProgress: Upload[];
-  upload(files: PickedFile[], onDone: (artwork: Artwork) => void): void;
+  upload: StartUploads;
+  /** Cancels the upload if it is still under way. */
   dismiss(id: string): void;
 }
 
 export function useUploads(): Uploads {
-  const dispatch = useDispatch();
+  const store = useStore();
   return {
-    inProgress: Object.values(useSelector((state: { uploads: Record<string, Upload> }) => state.uploads)),
-    upload: (files, onDone) => void Promise.all(files.map((file) => send(dispatch, file, onDone))),
-    dismiss: (id) => void dispatch(uploads.actions.ended(id)),
+    inProgress: Object.values(useSelector((state: UploadsState) => state.uploads)),
+    upload: useStartUploads(),
+    dismiss: (id) => void store.dispatch(uploads.actions.ended(id)),
   };
 }

@@ -1,5 +1,6 @@
 // Each module here has a phone file and a `.web` twin. Both declare the type given on this page.
 import type { UploadFile } from '@printshop/client';
+import type { ComponentType } from 'react';
 
 export interface DeviceStorage {
   read(key: string): string | undefined;
@@ -17,7 +18,14 @@ export interface FilePicker {
   sources: readonly ('photos' | 'files')[];
   /** Empty when the customer backs out. */
   pick(source: 'photos' | 'files', many: boolean): Promise<PickedFile[] | 'denied'>;
+  /** Takes files dropped on the window or pasted, until the returned function is called. Only a browser has this. */
+  receive?(onFiles: (files: PickedFile[]) => void, onHover: (isOver: boolean) => void): () => void;
 }
+
+/** React's `lazy`, for a module that imports Skia. Nothing else may import that module. */
+export type LazyWithSkia = <Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+) => ComponentType<Props>;
 
 export interface LocalNotifications {
   askPermission(): Promise<void>;
