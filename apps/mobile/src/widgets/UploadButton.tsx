@@ -1,14 +1,16 @@
 import type { Artwork } from '@printshop/contract';
+import { useIsFocused } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import { useOffline } from '../data/connection';
 import { useNavigate } from '../data/navigation';
 import { useIsSignedIn } from '../data/session';
-import { useUploads } from '../data/uploads';
+import { useStartUploads } from '../data/uploads';
 import { filePicker } from '../platform/file-picker';
+import type { PickedFile } from '../platform/types';
 import { Button, ListRow, Notice, Sheet, toast } from '../ui';
 
 interface Props {
@@ -16,10 +18,14 @@ interface Props {
   kind?: 'primary' | 'secondary';
   many?: boolean;
   grow?: boolean;
+  /** Called as each file finishes. Without `many`, only for the first of several dropped files. */
   onUploaded?: (artwork: Artwork) => void;
 }
 
-/** Picks files and starts their uploads, which UploadProgress shows. A guest is asked to sign in first. */
+/**
+ * Picks files and starts their uploads, which UploadProgress shows. While its screen is in front, it also takes
+ * files dropped or pasted there. A guest is asked to sign in first.
+ */
 export function UploadButton({
   label = 'Upload',
   kind,
@@ -30,15 +36,27 @@ export function UploadButton({
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
   const isOffline = useOffline();
-  const { upload } = useUploads();
+  const isFocused = useIsFocused();
+  const startUploads = useStartUploads();
+  const [isHovered, setHovered] = useState(false);
   const [sheet, setSheet] = useState<'sources' | 'denied'>();
+
+  function upload(files: PickedFile[]): void {
+    if (!isSignedIn) navigation.navigate('SignIn');
+    else startUploads(files, (artwork, index) => (many || index === 0) && onUploaded?.(artwork));
+  }
+  const onReceived = useEffectEvent(upload);
+  useEffect(
+    () => (isFocused ? filePicker.receive?.((files) => onReceived(files), setHovered) : undefined),
+    [isFocused],
+  );
 
   async function pick(source: 'photos' | 'files'): Promise<void> {
     const files = await filePicker
       .pick(source, many)
       .catch(() => toast("That file couldn't be opened. Try another."));
     setSheet(files === 'denied' ? 'denied' : undefined);
-    if (Array.isArray(files)) upload(files, (artwork) => onUploaded?.(artwork));
+    if (Array.isArray(files)) upload(files);
   }
 
   function start(): void {
@@ -50,7 +68,7 @@ export function UploadButton({
   return (
     <>
       <Button
-        label={isOffline ? 'Reconnect to upload' : label}
+        label={isOffline ? 'Reconnect to upload' : isHovered ? 'Drop to upload' : label}
         disabled={isOffline}
         kind={kind}
         grow={grow}

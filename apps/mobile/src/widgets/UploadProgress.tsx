@@ -24,9 +24,11 @@ export function UploadProgress(): ReactElement | null {
             )}
           </Box>
           {retry && <Button label="Retry" spokenAs={`Retry ${name}`} onPress={retry} />}
-          {failure !== undefined && (
-            <IconButton label={`Dismiss ${name}`} icon={X} onPress={() => dismiss(id)} />
-          )}
+          <IconButton
+            label={`${failure ? 'Dismiss' : 'Cancel'} ${name}`}
+            icon={X}
+            onPress={() => dismiss(id)}
+          />
         </Box>
       ))}
     </Card>
