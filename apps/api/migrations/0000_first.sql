@@ -93,6 +93,29 @@ CREATE TABLE "credit_entries" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "artwork_outlines" (
+	"artwork_id" uuid PRIMARY KEY NOT NULL,
+	"outline" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gang_sheets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"transfer_product_id" text NOT NULL,
+	"gang_size" text NOT NULL,
+	"width_in" double precision NOT NULL,
+	"height_in" double precision NOT NULL,
+	"is_finished" boolean NOT NULL,
+	"pieces" jsonb NOT NULL,
+	"piece_count" integer NOT NULL,
+	"artwork_ids" uuid[] NOT NULL,
+	"thumb_key" text,
+	"proof_key" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"unlisted_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "local_payments" (
 	"id" text PRIMARY KEY NOT NULL,
 	"checkout_id" uuid NOT NULL,
@@ -251,6 +274,7 @@ ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_balances" ADD CONSTRAINT "credit_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "artwork_outlines" ADD CONSTRAINT "artwork_outlines_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +290,7 @@ CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id"
 CREATE UNIQUE INDEX "one_open_checkout" ON "checkouts" USING btree ("user_id") WHERE "checkouts"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "credit_entries_user_id_created_at_index" ON "credit_entries" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "gang_sheets_user_id_created_at_index" ON "gang_sheets" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "item_events_item_id_index" ON "item_events" USING btree ("item_id");--> statement-breakpoint

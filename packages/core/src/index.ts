@@ -1,3 +1,4 @@
+export * from './finished-sheet';
 export * from './inches';
 export * from './money';
 export * from './order-state';

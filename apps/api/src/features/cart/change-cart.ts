@@ -53,6 +53,11 @@ export function changeCart(shop: Shop, userId: string, change: (tx: Tx) => Promi
 /** Keeps only the fields that belong to the line's kind. */
 function tidy({ kind, quantity, pairedLineId, sku, ...transfer }: LineChoice): LineChoice {
   if (kind === 'blank' && !sku) throw invalidField('sku', 'A blank needs a SKU.');
+  if (kind === 'transfer' && transfer.gangSheetId) {
+    if (transfer.artworkId) throw invalidField('artworkId', 'A line has artwork or a built sheet, not both.');
+    // The sheet itself says what product and size it is.
+    return { kind, quantity, pairedLineId, gangSheetId: transfer.gangSheetId };
+  }
   if (kind === 'transfer' && !transfer.transferProductId)
     throw invalidField('transferProductId', 'Choose a transfer product.');
   if (kind === 'transfer' && !transfer.artworkId) throw invalidField('artworkId', 'Choose artwork.');

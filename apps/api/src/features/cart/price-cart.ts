@@ -7,8 +7,10 @@ import type { Signer } from '../../signer';
 import { readArtworks } from '../artwork';
 import { readVariants } from '../catalog';
 import { pictureUrl } from '../files';
+import { readSheets } from '../gang-sheets';
 import { readSettings, type Settings } from '../settings';
 import { priceBlank } from './price-blank';
+import { priceBuiltSheet } from './price-built-sheet';
 import { priceTransfer } from './price-transfer';
 import type { PricedLine, StoredLine } from './priced-line';
 
@@ -30,20 +32,27 @@ export async function priceCart(db: Db, userId: string, known?: Settings): Promi
     .where(eq(cartLines.userId, userId))
     .orderBy(cartLines.position);
   const units = quantitiesBy(lines, 'sku');
+  const sheets = await readSheets(
+    db,
+    userId,
+    lines.flatMap(({ choice }) => choice.gangSheetId ?? []),
+  );
+  const artworkIds = [
+    ...lines.flatMap(({ choice }) => choice.artworkId ?? []),
+    ...[...sheets.values()].flatMap((sheet) => sheet.artworkIds),
+  ];
   const context = {
     settings,
+    sheets,
     units,
     pieces: quantitiesBy(lines, 'transferProductId'),
-    artworks: await readArtworks(
-      db,
-      userId,
-      lines.flatMap(({ choice }) => choice.artworkId ?? []),
-    ),
+    artworks: await readArtworks(db, userId, [...new Set(artworkIds)]),
     variants: await readVariants(db, [...units.keys()]),
   };
-  return lines.map((line) =>
-    line.choice.kind === 'blank' ? priceBlank(line, context) : priceTransfer(line, context),
-  );
+  return lines.map((line) => {
+    if (line.choice.kind === 'blank') return priceBlank(line, context);
+    return line.choice.gangSheetId ? priceBuiltSheet(line, context) : priceTransfer(line, context);
+  });
 }
 
 export const toCart = (signer: Signer, lines: PricedLine[]): Cart => ({

@@ -16,6 +16,8 @@ import { flaggedLine, type PricedLine, pricedLine, type StoredLine } from './pri
 
 const FILM_OZ_PER_SQ_IN = 0.004;
 
+export const filmOz = ({ widthIn, heightIn }: SizeIn): number => widthIn * heightIn * FILM_OZ_PER_SQ_IN;
+
 export interface TransferContext {
   settings: Settings;
   artworks: Map<string, ArtworkRow>;
@@ -110,7 +112,7 @@ export function priceTransfer(line: StoredLine, context: TransferContext): Price
       print,
       artworkIds: [artwork.id],
       leadDays: product.leadDays,
-      weightOz: print.widthIn * print.heightIn * quantity * FILM_OZ_PER_SQ_IN,
+      weightOz: filmOz(print) * quantity,
     },
   );
 }

@@ -8,6 +8,13 @@ export const handlers: Handler[] = [
   handle('addCartLine', (shop, { userId, input }) =>
     changeCart(shop, userId, async (tx) => [await addLine(tx, userId, input)]),
   ),
+  handle('addCartLines', (shop, { userId, input }) =>
+    changeCart(shop, userId, async (tx) => {
+      const ids: string[] = [];
+      for (const line of input.lines) ids.push(await addLine(tx, userId, line));
+      return ids;
+    }),
+  ),
   handle('updateCartLine', (shop, { userId, input: { id, ...changes } }) =>
     changeCart(shop, userId, async (tx) => [await updateLine(tx, userId, id, changes)]),
   ),

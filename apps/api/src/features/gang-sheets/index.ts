@@ -1,0 +1,1 @@
+export { readSheets, type SheetRow } from './read-sheets';
