@@ -75,6 +75,11 @@ CREATE TABLE "quotes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cashback_awards" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"amount_cents" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "credit_balances" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"store_credit_cents" integer DEFAULT 0 NOT NULL,
@@ -121,6 +126,7 @@ CREATE TABLE "local_payments" (
 	"checkout_id" uuid NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"status" text NOT NULL,
+	"refunds" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"paid_at" timestamp with time zone,
 	CONSTRAINT "local_payments_checkoutId_unique" UNIQUE("checkout_id")
 );
@@ -177,6 +183,10 @@ CREATE TABLE "orders" (
 	"address_id" uuid,
 	"address" jsonb,
 	"shipping_method" text,
+	"shipping_rate" jsonb,
+	"po_number" text,
+	"blind" boolean DEFAULT false NOT NULL,
+	"sender_name" text,
 	"subtotal_cents" integer NOT NULL,
 	"discount_cents" integer NOT NULL,
 	"handling_cents" integer NOT NULL,
@@ -196,6 +206,31 @@ CREATE TABLE "orders" (
 	CONSTRAINT "totals_add_up" CHECK ("orders"."total_cents" >= 0 and "orders"."total_cents" = "orders"."subtotal_cents" - "orders"."discount_cents" + "orders"."handling_cents" + "orders"."shipping_cents" + "orders"."tax_cents" - "orders"."credit_applied_cents")
 );
 --> statement-breakpoint
+CREATE TABLE "card_refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"status" text NOT NULL,
+	"attempt" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "refund_is_positive" CHECK ("card_refunds"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payment_alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_key" text NOT NULL,
+	"kind" text NOT NULL,
+	"order_id" uuid,
+	"payment_id" text,
+	"card_refund_id" uuid,
+	"amount_cents" integer NOT NULL,
+	"message" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"resolved_at" timestamp with time zone,
+	CONSTRAINT "payment_alerts_eventKey_unique" UNIQUE("event_key")
+);
+--> statement-breakpoint
 CREATE TABLE "print_files" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"file_key" text,
@@ -206,6 +241,27 @@ CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
 	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunded_items" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"refund_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"value_cents" integer NOT NULL,
+	"card_share_cents" integer NOT NULL,
+	"fees_cents" integer NOT NULL,
+	"tax_cents" integer NOT NULL,
+	"card_cents" integer NOT NULL,
+	"credit_cents" integer NOT NULL,
+	"withheld_cents" integer NOT NULL,
+	"card_refund_id" uuid,
+	"reason" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "refund_adds_up" CHECK ("refunds"."value_cents" = "refunds"."card_cents" + "refunds"."credit_cents" + "refunds"."withheld_cents" and "refunds"."card_cents" between 0 and "refunds"."card_share_cents")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -229,6 +285,22 @@ CREATE TABLE "shop_stamp" (
 	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"kind" text NOT NULL,
 	CONSTRAINT "one_stamp" CHECK ("shop_stamp"."single")
+);
+--> statement-breakpoint
+CREATE TABLE "labels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	"contents_key" text NOT NULL,
+	"shipment_id" text,
+	"tracking_number" text,
+	"carrier" text,
+	"service" text,
+	"cost_cents" integer,
+	"file_key" text,
+	"delivered_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "labels_orderId_contentsKey_unique" UNIQUE("order_id","contents_key")
 );
 --> statement-breakpoint
 CREATE TABLE "staff" (
@@ -282,6 +354,11 @@ ALTER TABLE "item_events" ADD CONSTRAINT "item_events_item_id_order_items_id_fk"
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "print_files" ADD CONSTRAINT "print_files_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_card_refund_id_card_refunds_id_fk" FOREIGN KEY ("card_refund_id") REFERENCES "public"."card_refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "labels" ADD CONSTRAINT "labels_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "artworks_user_id_created_at_index" ON "artworks" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -298,5 +375,9 @@ CREATE INDEX "order_items_order_id_index" ON "order_items" USING btree ("order_i
 CREATE INDEX "order_items_state_index" ON "order_items" USING btree ("state");--> statement-breakpoint
 CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "orders_status_ship_date_index" ON "orders" USING btree ("status","ship_date");--> statement-breakpoint
+CREATE INDEX "card_refunds_created_at_index" ON "card_refunds" USING btree ("created_at") WHERE "card_refunds"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "refunded_items_refund_id_index" ON "refunded_items" USING btree ("refund_id");--> statement-breakpoint
+CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sessions_subject_id_index" ON "sessions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "labels_tracking_number_index" ON "labels" USING btree ("tracking_number");--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");

@@ -25,10 +25,22 @@ export const quoteRequest = z.object({
   addressId: id.nullish(),
   shippingRateId: text(100).nullish(),
   useCredit: z.boolean().default(true),
+  poNumber: text(40).nullish(),
+  /** Ships with `senderName` as the sender, and with no prices or shop branding. Pickup ignores it. */
+  blind: z.boolean().default(false),
+  senderName: text(60).nullish(),
 });
 export type QuoteRequest = z.output<typeof quoteRequest>;
 
+export const tradeTerms = z.object({
+  poNumber: z.string().nullable(),
+  blind: z.boolean(),
+  senderName: z.string().nullable(),
+});
+export type TradeTerms = z.output<typeof tradeTerms>;
+
 export const quote = totals.extend({
+  ...tradeTerms.shape,
   quoteId: id,
   shippingRates: z.array(shippingRate),
   shippingRateId: z.string().nullable(),

@@ -7,6 +7,7 @@ export * from './errors';
 export * from './notifications';
 export * from './orders';
 export * from './production';
+export * from './refunds';
 export * from './route';
 export * from './routes';
 export * from './settings';

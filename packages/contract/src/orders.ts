@@ -2,7 +2,8 @@ import { FULFILLMENTS, ITEM_STATES, ORDER_STATUSES } from '@printshop/core';
 import { z } from 'zod';
 import { postalAddress } from './addresses';
 import { pricedLine } from './cart';
-import { totals } from './checkout';
+import { totals, tradeTerms } from './checkout';
+import { refund } from './refunds';
 import { byId, cents, defineRoutes, id, listOf, moment, page } from './route';
 
 export const orderItem = pricedLine.extend({
@@ -16,6 +17,7 @@ export const orderItem = pricedLine.extend({
 export type OrderItem = z.output<typeof orderItem>;
 
 export const order = totals.extend({
+  ...tradeTerms.shape,
   id,
   number: z.string(),
   userId: id.nullable(),
@@ -30,6 +32,7 @@ export const order = totals.extend({
   paymentIntentId: z.string().nullable(),
   createdAt: moment,
   items: z.array(orderItem),
+  refunds: z.array(refund),
 });
 export type Order = z.output<typeof order>;
 

@@ -1,4 +1,4 @@
-import type { CartLine, PostalAddress, ShippingRate } from '@printshop/contract';
+import type { CartLine, PostalAddress, ShippingRate, TradeTerms } from '@printshop/contract';
 import type { Fulfillment, Position, SizeIn, Totals } from '@printshop/core';
 
 // The shapes that quotes, checkouts and orders store as JSON. Changing one takes a migration.
@@ -33,7 +33,7 @@ export interface TaxedLine extends SaleLine {
 }
 
 /** Everything that a customer agrees to by paying. */
-export interface Sale {
+export interface Sale extends TradeTerms {
   lines: TaxedLine[];
   totals: Totals;
   fulfillment: Fulfillment;

@@ -8,6 +8,7 @@ import * as credit from './credit/routes';
 import * as files from './files/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
+import * as payments from './payments/routes';
 import * as production from './production/routes';
 import * as rateLimits from './rate-limits/routes';
 import * as sessions from './sessions/routes';
@@ -24,6 +25,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   files,
   notifications,
   orders,
+  payments,
   production,
   rateLimits,
   sessions,

@@ -34,3 +34,9 @@ export const creditBalances = pgTable(
     ),
   ],
 );
+
+/** What a completed order has earned, less what its refunds took back. Its key lets an order earn only once. */
+export const cashbackAwards = pgTable('cashback_awards', {
+  orderId: uuid().primaryKey(),
+  amountCents: cents(),
+});

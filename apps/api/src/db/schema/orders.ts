@@ -1,4 +1,4 @@
-import type { PostalAddress } from '@printshop/contract';
+import type { PostalAddress, ShippingRate } from '@printshop/contract';
 import { FULFILLMENTS, ITEM_STATES, ORDER_STATUSES } from '@printshop/core';
 import { sql } from 'drizzle-orm';
 import {
@@ -29,6 +29,11 @@ export const orders = pgTable(
     addressId: uuid(),
     address: jsonb().$type<PostalAddress>(),
     shippingMethod: text(),
+    /** The service that was paid for. */
+    shippingRate: jsonb().$type<ShippingRate>(),
+    poNumber: text(),
+    blind: boolean().notNull().default(false),
+    senderName: text(),
     subtotalCents: cents(),
     discountCents: cents(),
     handlingCents: cents(),

@@ -1,4 +1,4 @@
-import type { Quote, QuoteRequest, ShippingRate } from '@printshop/contract';
+import type { Quote, QuoteRequest } from '@printshop/contract';
 import { finishTotals, priceGoods, sum } from '@printshop/core';
 import { invalidField } from '../../api-error';
 import { addMinutes } from '../../clock';
@@ -6,30 +6,15 @@ import { only } from '../../db/database';
 import type { Sale } from '../../db/sale';
 import { quotes } from '../../db/schema/checkout';
 import type { Shop } from '../../shop';
-import { type Basis, readBasis } from './read-basis';
-
-/** Cheapest first. Transfers alone ship flat; any blank makes one live quote for the whole cart. */
-async function shippingRatesFor(
-  { shipping }: Shop,
-  { address, lines, settings }: Basis,
-): Promise<ShippingRate[]> {
-  if (!address) return [];
-  const rates = lines.some((line) => line.shown.kind === 'blank')
-    ? await shipping.rates({
-        from: settings.address,
-        to: address,
-        weightOz: sum(lines.map((line) => line.weightOz)),
-      })
-    : settings.flatRates;
-  return rates.toSorted((a, b) => a.priceCents - b.priceCents);
-}
+import { offerRates } from '../shipping';
+import { readBasis } from './read-basis';
 
 /** Calls the shipping and tax providers, so it never runs inside a transaction. */
 export async function quoteCart(shop: Shop, userId: string, request: QuoteRequest): Promise<Quote> {
   const now = shop.clock.now();
   const basis = await readBasis(shop.db, now, userId, request);
   const { settings, lines, address } = basis;
-  const shippingRates = await shippingRatesFor(shop, basis);
+  const shippingRates = address ? await offerRates(shop, settings, address, lines) : [];
   const rate = shippingRates.find(({ id }) => id === (request.shippingRateId ?? id)) ?? null;
   if (address && !rate)
     throw invalidField('shippingRateId', 'That shipping rate is not offered for this cart. Choose another.');
@@ -53,6 +38,7 @@ export async function quoteCart(shop: Shop, userId: string, request: QuoteReques
     feesCents: shippingCents + goods.handlingCents,
     table: settings.taxTable,
   });
+  const senderName = (address && request.blind && request.senderName) || null;
   const isVip = basis.vipPercent !== null;
   const sale: Sale = {
     lines: discounted.map((line, index) => ({ ...line, taxCents: lineTaxCents[index] ?? 0 })),
@@ -61,6 +47,9 @@ export async function quoteCart(shop: Shop, userId: string, request: QuoteReques
     addressId: (address && request.addressId) ?? null,
     address,
     rate,
+    poNumber: request.poNumber || null,
+    blind: senderName !== null,
+    senderName,
     feesTaxCents,
     leadDays: basis.leadDays,
     priority: isVip,
@@ -80,6 +69,9 @@ export async function quoteCart(shop: Shop, userId: string, request: QuoteReques
     ...basis.promise,
     shippingRates,
     shippingRateId: rate?.id ?? null,
+    poNumber: sale.poNumber,
+    blind: sale.blind,
+    senderName,
     expiresAt: expiresAt.toISOString(),
   };
 }

@@ -49,6 +49,8 @@ export async function readBasis(db: Db, now: Date, userId: string, request: Quot
   });
   const { fulfillment, addressId, useCredit } = request;
   if (fulfillment === 'ship' && !addressId) throw invalidField('addressId', 'Choose an address to ship to.');
+  if (fulfillment === 'ship' && request.blind && !request.senderName)
+    throw invalidField('senderName', 'Enter the name to show as the sender.');
 
   const leadDays = leadDaysOf(lines, settings);
   const facts = {

@@ -1,1 +1,2 @@
+export { earnCashback, takeCashbackBack } from './cashback';
 export { addCredit, holdCredit, readBalance, releaseCredit, spendCredit } from './ledger';

@@ -26,6 +26,7 @@ export async function createOrder(tx: Tx, { sale, promise, paidAt, ...ids }: Pai
         ...promise,
         status: 'paid',
         shippingMethod: rate?.name,
+        shippingRate: rate,
         createdAt: paidAt,
       })
       .returning(),

@@ -4,6 +4,7 @@ import { ApiError } from '../../api-error';
 import type { Tx } from '../../db/database';
 import { itemEvents, orderItems, orders } from '../../db/schema/orders';
 import type { Shop } from '../../shop';
+import { earnCashback } from '../credit';
 import { announceProgress } from './announce-progress';
 import type { OrderRow } from './read-orders';
 
@@ -56,6 +57,7 @@ export async function moveItems(shop: Shop, tx: Tx, locked: LockedItem[], move: 
       items.map((item) => item.state),
     );
     if (status !== order.status) await tx.update(orders).set({ status }).where(eq(orders.id, order.id));
+    if (status === 'completed') await earnCashback(shop, tx, order);
     await announceProgress(shop, tx, { ...order, status }, move);
   }
 }

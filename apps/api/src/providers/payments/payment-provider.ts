@@ -6,6 +6,11 @@ export type PaymentState =
   | { status: 'declined'; message: string }
   | { status: 'succeeded'; amountCents: number; paidAt: Date };
 
+export interface RefundState {
+  status: 'pending' | 'succeeded' | 'failed';
+  problem?: string;
+}
+
 export interface PaymentProvider {
   name: Payment['provider'];
   /** Returns the same payment for the same checkout, however often it is called. */
@@ -13,6 +18,8 @@ export interface PaymentProvider {
   state(paymentId: string): Promise<PaymentState>;
   /** Returns the state that results, which is not `canceled` when the money had already moved. */
   cancel(paymentId: string): Promise<PaymentState>;
+  /** Makes one refund for each key, however often it is called, and returns how that one stands. */
+  refund(paymentId: string, amountCents: number, key: string): Promise<RefundState>;
   /** The local provider only. */
   payWithTestCard?(paymentId: string, token: CardToken): Promise<PaymentState>;
 }

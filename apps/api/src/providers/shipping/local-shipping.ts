@@ -1,3 +1,6 @@
+import { randomInt } from 'node:crypto';
+import type { ShippingRate } from '@printshop/contract';
+import { drawTestLabel } from './draw-test-label';
 import type { Shipment, ShippingProvider } from './shipping-provider';
 
 const SERVICES = [
@@ -14,15 +17,25 @@ function zone({ from, to }: Shipment): number {
   return Math.min(7, 1 + Math.ceil(apart / 100));
 }
 
+function ratesOf(shipment: Shipment): ShippingRate[] {
+  const zones = zone(shipment);
+  const pounds = Math.max(1, Math.ceil(shipment.parcel.weightOz / 16));
+  return SERVICES.map(({ id, name, baseCents, perPoundCents, perZoneCents, days }) => ({
+    id,
+    name,
+    priceCents: baseCents + perZoneCents * zones + Math.round(perPoundCents * pounds * (1 + zones / 4)),
+    deliveryDays: days ?? 1 + Math.ceil(zones / 2),
+  }));
+}
+
+/** Rates by weight and distance, and labels for show. A shipment's id is its tracking number. */
 export const localShipping: ShippingProvider = {
-  async rates(shipment) {
-    const zones = zone(shipment);
-    const pounds = Math.max(1, Math.ceil(shipment.weightOz / 16));
-    return SERVICES.map(({ id, name, baseCents, perPoundCents, perZoneCents, days }) => ({
-      id,
-      name,
-      priceCents: baseCents + perZoneCents * zones + Math.round(perPoundCents * pounds * (1 + zones / 4)),
-      deliveryDays: days ?? 1 + Math.ceil(zones / 2),
-    }));
+  rates: async (shipment) => ratesOf(shipment),
+  addressProblem: async () => null,
+  createShipment: async () => `TEST${randomInt(1e11, 1e12)}`,
+  async buyLabel(trackingNumber, shipment, choose) {
+    const { name: service, priceCents: costCents } = choose(ratesOf(shipment));
+    const label = { trackingNumber, carrier: 'Test carrier', service, costCents };
+    return { ...label, png: await drawTestLabel(shipment, label) };
   },
 };

@@ -1,12 +1,38 @@
 import type { PostalAddress, ShippingRate } from '@printshop/contract';
 
+export interface Parcel {
+  weightOz: number;
+  lengthIn: number;
+  widthIn: number;
+  heightIn: number;
+}
+
 export interface Shipment {
   from: PostalAddress;
   to: PostalAddress;
-  weightOz: number;
+  parcel: Parcel;
+}
+
+export interface BoughtLabel {
+  trackingNumber: string;
+  carrier: string;
+  service: string;
+  costCents: number;
+  /** 4 × 6 in. */
+  png: Uint8Array;
 }
 
 export interface ShippingProvider {
   /** A rate's id names its service, so it stays the same from one quote to the next. */
   rates(shipment: Shipment): Promise<ShippingRate[]>;
+  /** Why carriers cannot deliver there, or null when they can. */
+  addressProblem(address: PostalAddress): Promise<string | null>;
+  /** Costs nothing, and returns the id to buy a label with. */
+  createShipment(shipment: Shipment, reference: string): Promise<string>;
+  /** Returns the same label for the same shipment, however often it is called. */
+  buyLabel(
+    shipmentId: string,
+    shipment: Shipment,
+    choose: (rates: ShippingRate[]) => ShippingRate,
+  ): Promise<BoughtLabel>;
 }

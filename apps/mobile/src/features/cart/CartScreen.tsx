@@ -17,7 +17,11 @@ function FullCart({ cart }: { cart: Cart }): ReactElement {
   const navigation = useNavigate();
   const openTab = useOpenTab();
   const addresses = useQuery('listAddresses').data?.items ?? [];
-  const [draft, change] = useDraft<QuoteRequest>('delivery', { fulfillment: 'ship', useCredit: true });
+  const [draft, change] = useDraft<QuoteRequest>('delivery', {
+    fulfillment: 'ship',
+    useCredit: true,
+    blind: false,
+  });
   const request = {
     ...draft,
     addressId: (addresses.find(({ id }) => id === draft.addressId) ?? addresses[0])?.id,

@@ -1,0 +1,40 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { cents, createdAt, moment, primaryId } from '../columns';
+
+/** Money on its way back to a card. The row comes first, and a job takes it to the provider. */
+export const cardRefunds = pgTable(
+  'card_refunds',
+  {
+    id: primaryId(),
+    paymentId: text().notNull(),
+    /** The order, or the checkout that never became one. */
+    orderId: uuid().notNull(),
+    amountCents: cents(),
+    status: text({ enum: ['pending', 'succeeded', 'failed'] }).notNull(),
+    /** Goes up when staff retry a refund that the provider gave up on. */
+    attempt: integer().notNull().default(1),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index().on(table.createdAt).where(sql`${table.status} = 'pending'`),
+    check('refund_is_positive', sql`${table.amountCents} > 0`),
+  ],
+);
+
+export const PAYMENT_ALERT_KINDS = ['strayPayment', 'refundFailed', 'dispute', 'taxNotRecorded'] as const;
+
+/** Payments that need the owner's attention. They hold nothing personal. */
+export const paymentAlerts = pgTable('payment_alerts', {
+  id: primaryId(),
+  /** One alert for each event, however often it is noticed. */
+  eventKey: text().notNull().unique(),
+  kind: text({ enum: PAYMENT_ALERT_KINDS }).notNull(),
+  orderId: uuid(),
+  paymentId: text(),
+  cardRefundId: uuid(),
+  amountCents: cents(),
+  message: text().notNull(),
+  createdAt: createdAt(),
+  resolvedAt: moment(),
+});

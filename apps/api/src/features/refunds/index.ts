@@ -1,0 +1,1 @@
+export { cancelAndRefund, type RefundRequest, refundItems } from './refund-items';

@@ -1,0 +1,130 @@
+import { createHash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ShippingRate } from '@printshop/contract';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { ApiError, found } from '../../api-error';
+import { only } from '../../db/database';
+import { itemEvents, orderItems, orders } from '../../db/schema/orders';
+import { labels } from '../../db/schema/shipping';
+import { ProviderError } from '../../providers/provider-error';
+import type { Shipment } from '../../providers/shipping/shipping-provider';
+import type { Shop } from '../../shop';
+import { withScratch } from '../files';
+import { readSettings } from '../settings';
+import { cheapestFirst } from './offer-rates';
+import { packParcel } from './pack-parcel';
+
+export interface Label {
+  id: string;
+  trackingNumber: string;
+  carrier: string;
+  service: string;
+  costCents: number;
+  /** A 4 × 6 in PNG in the file store, which only staff can open. */
+  fileKey: string;
+}
+
+/** The service that was paid for, or else the cheapest that is as fast. */
+function chooseRate(rates: ShippingRate[], paid: ShippingRate | null): ShippingRate {
+  const rate =
+    rates.find(({ id }) => id === paid?.id) ??
+    cheapestFirst(rates).find(
+      ({ deliveryDays }) => (deliveryDays ?? Infinity) <= (paid?.deliveryDays ?? Infinity),
+    );
+  if (rate) return rate;
+  throw new ApiError(
+    'conflict',
+    'No carrier offers the speed that was paid for. Buy the label elsewhere and type its tracking number.',
+  );
+}
+
+async function planParcel(
+  { db }: Shop,
+  orderId: string,
+  itemIds: string[],
+): Promise<{ order: typeof orders.$inferSelect; shipment: Shipment; contentsKey: string }> {
+  const order = found((await db.select().from(orders).where(eq(orders.id, orderId)))[0], 'order');
+  if (!order.address) throw new ApiError('wrong_state', `Order ${order.number} is not for shipping.`);
+  const items = await db
+    .select()
+    .from(orderItems)
+    .where(and(eq(orderItems.orderId, orderId), inArray(orderItems.id, itemIds)))
+    .orderBy(orderItems.id);
+  if (items.length === 0 || items.length < new Set(itemIds).size)
+    throw new ApiError('not_found', `One of those items is not in order ${order.number}.`);
+  if (items.some(({ state }) => state === 'held' || state === 'cancelled'))
+    throw new ApiError('wrong_state', 'One of those items is on hold or canceled.');
+
+  // An item that shipped and was then reprinted needs a new label.
+  const shippedBefore =
+    (await db.$count(itemEvents, and(inArray(itemEvents.itemId, itemIds), eq(itemEvents.state, 'shipped')))) -
+    items.filter(({ state }) => state === 'shipped').length;
+  const { parcel, count } = packParcel(items.map((item) => item.line));
+  if (count > 1 && items.length > 1)
+    throw new ApiError('over_limit', `Those items need ${count} cartons. Buy a label for fewer at a time.`);
+  if (count > 1)
+    throw new ApiError(
+      'over_limit',
+      `That line needs ${count} cartons. Buy its labels from the carrier and type the first tracking number.`,
+    );
+  const { address: from } = await readSettings(db);
+  return {
+    order,
+    shipment: { from: { ...from, name: order.senderName ?? from.name }, to: order.address, parcel },
+    contentsKey: createHash('sha256')
+      .update(`${items.map((item) => item.id)} ${shippedBefore}`)
+      .digest('base64url'),
+  };
+}
+
+async function purchase(shop: Shop, orderId: string, itemIds: string[]): Promise<Label> {
+  const { db, shipping } = shop;
+  const { order, shipment, contentsKey } = await planParcel(shop, orderId, itemIds);
+  const row = only(
+    await db
+      .insert(labels)
+      .values({ orderId, itemIds, contentsKey })
+      .onConflictDoUpdate({ target: [labels.orderId, labels.contentsKey], set: { contentsKey } })
+      .returning(),
+  );
+  const { id, trackingNumber, carrier, service, costCents } = row;
+  if (row.fileKey) return { id, trackingNumber, carrier, service, costCents, fileKey: row.fileKey } as Label;
+
+  // Of two callers at once, both go on with the shipment that was stored first.
+  const proposed = row.shipmentId ?? (await shipping.createShipment(shipment, String(order.number)));
+  const shipmentId = sql<string>`coalesce(${labels.shipmentId}, ${proposed})`;
+  const stored = only(
+    await db.update(labels).set({ shipmentId }).where(eq(labels.id, id)).returning({ shipmentId }),
+  );
+  const { png, ...bought } = await shipping.buyLabel(stored.shipmentId, shipment, (rates) =>
+    chooseRate(rates, order.shippingRate),
+  );
+  const fileKey = `labels/${id}.png`;
+  await withScratch(shop, async (folder) => {
+    const path = join(folder, 'label.png');
+    await writeFile(path, png);
+    await shop.files.put(fileKey, path);
+  });
+  await db
+    .update(labels)
+    .set({ ...bought, fileKey })
+    .where(eq(labels.id, id));
+  return { id, ...bought, fileKey };
+}
+
+/** Buys one label for a parcel of these items. A repeat returns the same label. It does not move the items. */
+export function buyLabel(shop: Shop, orderId: string, itemIds: string[]): Promise<Label> {
+  return purchase(shop, orderId, itemIds).catch((error: unknown) => {
+    if (!(error instanceof ProviderError)) throw error;
+    throw new ApiError('unavailable', `${error.message}. Try again: it will not buy a second label.`);
+  });
+}
+
+/** Labels show a name and address, so they go when the customer's data does. */
+export async function purgeLabels({ db, files }: Shop, orderIds: string[]): Promise<void> {
+  const theirs = inArray(labels.orderId, orderIds);
+  const rows = await db.select({ fileKey: labels.fileKey }).from(labels).where(theirs);
+  await files.remove(rows.flatMap((row) => row.fileKey ?? []));
+  await db.update(labels).set({ fileKey: null, shipmentId: null }).where(theirs);
+}

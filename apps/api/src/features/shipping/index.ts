@@ -1,0 +1,2 @@
+export { buyLabel, type Label, purgeLabels } from './buy-label';
+export { offerRates } from './offer-rates';

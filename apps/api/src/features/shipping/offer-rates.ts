@@ -1,0 +1,55 @@
+import type { PostalAddress, ShippingRate } from '@printshop/contract';
+import { ApiError, invalidField } from '../../api-error';
+import type { SaleLine } from '../../db/sale';
+import { ProviderError } from '../../providers/provider-error';
+import type { Shop } from '../../shop';
+import type { Settings } from '../settings';
+import { packParcel } from './pack-parcel';
+
+export const cheapestFirst = (rates: ShippingRate[]): ShippingRate[] =>
+  rates.toSorted((a, b) => a.priceCents - b.priceCents);
+
+async function liveRates(
+  { shipping, log }: Shop,
+  from: PostalAddress,
+  to: PostalAddress,
+  lines: SaleLine[],
+): Promise<ShippingRate[]> {
+  const { parcel, count } = packParcel(lines);
+  const rates = await shipping.rates({ from, to, parcel }).catch((err: unknown) => {
+    if (!(err instanceof ProviderError)) throw err;
+    log.warn({ err }, 'Shipping rates could not be fetched');
+    throw new ApiError(
+      'unavailable',
+      "Shipping rates can't be fetched right now. Try again, or choose pickup.",
+    );
+  });
+  return rates.map((rate) => ({ ...rate, priceCents: rate.priceCents * count }));
+}
+
+/** Cheapest first. Transfers alone ship flat; any blank makes one live quote for the whole cart. */
+export async function offerRates(
+  shop: Shop,
+  settings: Settings,
+  to: PostalAddress,
+  lines: SaleLine[],
+): Promise<ShippingRate[]> {
+  const [problem, rates] = await Promise.all([
+    // A check that cannot be made must not stop a flat-rate order.
+    shop.shipping.addressProblem(to).catch((err: unknown) => {
+      shop.log.warn({ err }, 'An address could not be checked');
+      return null;
+    }),
+    lines.some((line) => line.shown.kind === 'blank')
+      ? liveRates(shop, settings.address, to, lines)
+      : settings.flatRates,
+  ]);
+  if (problem)
+    throw invalidField('addressId', `Carriers can't deliver there: ${problem}. Check the address.`);
+  if (rates.length === 0)
+    throw invalidField(
+      'addressId',
+      'No carrier gave a rate for that address. Try another, or choose pickup.',
+    );
+  return cheapestFirst(rates);
+}

@@ -1,0 +1,6 @@
+/** An outside service gave no answer, or one that cannot be used. What it did is unknown, so trying again is right. */
+export class ProviderError extends Error {
+  constructor(service: string, cause: unknown) {
+    super(`${service}: ${cause instanceof Error ? cause.message : String(cause)}`);
+  }
+}
