@@ -1,0 +1,12 @@
+/** A share of the time limit. */
+export interface Budget {
+  leftMs(): number;
+  /** A budget that ends once this share of what is left has passed. */
+  share(fraction: number): Budget;
+}
+
+export function createBudget(limitMs: number, nowMs: () => number = Date.now): Budget {
+  const endMs = nowMs() + limitMs;
+  const leftMs = (): number => endMs - nowMs();
+  return { leftMs, share: (fraction) => createBudget(leftMs() * fraction, nowMs) };
+}
