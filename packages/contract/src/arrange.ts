@@ -51,7 +51,9 @@ export const sheetCut = z.enum(['tight', 'straight']);
 
 export const arrangedSheet = z.object({
   lengthIn: z.number(),
-  placements: z.array(z.object({ id: z.string(), xIn: z.number(), yIn: z.number(), rotationDeg: z.number() })),
+  placements: z.array(
+    z.object({ id: z.string(), xIn: z.number(), yIn: z.number(), rotationDeg: z.number() }),
+  ),
 });
 
 export const arrangeRoutes = defineRoutes({

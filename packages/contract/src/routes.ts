@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { addressRoutes } from './addresses';
+import { arrangeRoutes } from './arrange';
 import { artworkRoutes } from './artwork';
 import { cartRoutes } from './cart';
 import { checkoutRoutes } from './checkout';
@@ -16,6 +17,7 @@ export const API_PREFIX = '/api/v1';
 
 export const routes = {
   ...addressRoutes,
+  ...arrangeRoutes,
   ...artworkRoutes,
   ...cartRoutes,
   ...checkoutRoutes,

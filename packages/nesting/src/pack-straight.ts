@@ -26,7 +26,11 @@ export const createStock = ({ parts }: Problem, counts: readonly number[]): Stoc
   noise: 0,
 });
 
-function chooseTurn({ turns, counts, values, random, noise }: Stock, width: number, height: number): Turn | undefined {
+function chooseTurn(
+  { turns, counts, values, random, noise }: Stock,
+  width: number,
+  height: number,
+): Turn | undefined {
   let best: Turn | undefined;
   let bestScore = 0;
   for (const turn of turns) {

@@ -1,10 +1,4 @@
-import {
-  type Box,
-  boundsOf,
-  containsPoint,
-  placeOutline,
-  squaredDistanceBetweenSegments,
-} from './polygon';
+import { type Box, boundsOf, containsPoint, placeOutline, squaredDistanceBetweenSegments } from './polygon';
 import type { Film, Outline, Point, Pose } from './types';
 
 /** Gaps and margins may fall short by this much, so that rounding cannot spoil an exact fit. */
@@ -35,7 +29,10 @@ export function placeShape(outline: Outline, pose: Pose): PlacedShape {
 }
 
 const areNear = (a: Box, b: Box, reach: number): boolean =>
-  a.top - b.bottom <= reach && b.top - a.bottom <= reach && a.left - b.right <= reach && b.left - a.right <= reach;
+  a.top - b.bottom <= reach &&
+  b.top - a.bottom <= reach &&
+  a.left - b.right <= reach &&
+  b.left - a.right <= reach;
 
 function runsClash(first: Run, second: Run, reach: number): boolean {
   for (let i = 1; i < first.points.length; i++) {
@@ -74,5 +71,10 @@ export function shapesClash(a: PlacedShape, b: PlacedShape, gapIn: number): bool
 /** A pose that is not a number leaves an empty box, which counts as off the sheet. */
 export function overhangs(box: Box, film: Film, lengthIn: number): boolean {
   const clearance = Math.min(box.left, box.top, film.sheetWidthIn - box.right, lengthIn - box.bottom);
-  return !(clearance >= film.marginIn - TOLERANCE_IN && Number.isFinite(clearance) && box.left <= box.right && box.top <= box.bottom);
+  return !(
+    clearance >= film.marginIn - TOLERANCE_IN &&
+    Number.isFinite(clearance) &&
+    box.left <= box.right &&
+    box.top <= box.bottom
+  );
 }

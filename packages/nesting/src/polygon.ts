@@ -67,7 +67,8 @@ export function containsPoint(outline: Outline, point: Point): boolean {
   let isInside = false;
   let a = outline[outline.length - 1]!;
   for (const b of outline) {
-    if (a[1] > y !== b[1] > y && x < ((b[0] - a[0]) * (y - a[1])) / (b[1] - a[1]) + a[0]) isInside = !isInside;
+    if (a[1] > y !== b[1] > y && x < ((b[0] - a[0]) * (y - a[1])) / (b[1] - a[1]) + a[0])
+      isInside = !isInside;
     a = b;
   }
   return isInside;

@@ -6,6 +6,7 @@ import * as cart from './cart/routes';
 import * as checkout from './checkout/routes';
 import * as credit from './credit/routes';
 import * as files from './files/routes';
+import * as gangSheets from './gang-sheets/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
 import * as payments from './payments/routes';
@@ -23,6 +24,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   checkout,
   credit,
   files,
+  gangSheets,
   notifications,
   orders,
   payments,

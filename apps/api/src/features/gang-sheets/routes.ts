@@ -1,0 +1,3 @@
+import { arrangeHandler } from './arrange-sheets';
+
+export const handlers = [arrangeHandler];
