@@ -1,5 +1,4 @@
 export { arrange } from './arrange';
 export * from './check';
 export { type FillJob, fillSheet } from './fill-sheet';
-export { NestingError } from './nesting-error';
 export { type TraceOptions, traceOutline } from './trace-outline';
