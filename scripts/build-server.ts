@@ -1,5 +1,6 @@
 import { chmodSync, cpSync, readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
+import { fetchModel } from './fetch-model';
 
 /** The root's dependencies are exactly those that cannot be bundled. */
 const external = Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies);
@@ -7,6 +8,7 @@ const external = Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).de
 export async function buildServer(): Promise<void> {
   rmSync('dist/migrations', { recursive: true, force: true });
   cpSync('apps/api/migrations', 'dist/migrations', { recursive: true });
+  fetchModel('dist/model');
   await build({
     entryPoints: {
       printshop: 'apps/api/src/cli/printshop.ts',

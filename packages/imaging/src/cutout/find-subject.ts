@@ -1,0 +1,58 @@
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import type { Field } from './field';
+import type { Raster } from './raster';
+
+/** U²-Netp takes a square of this side, scaled by ImageNet's mean and deviation. */
+const SIDE = 320;
+const MEAN = [0.485, 0.456, 0.406];
+const DEVIATION = [0.229, 0.224, 0.225];
+
+// Tests run this file from source, and still take the model from the build.
+const folder = new URL(
+  import.meta.url.endsWith('.ts') ? '../../../../dist/model/' : './model/',
+  import.meta.url,
+);
+
+async function loadModel() {
+  const { env, InferenceSession, Tensor } = await import('onnxruntime-web/wasm');
+  // The pool already runs one picture on each core.
+  env.wasm.numThreads = 1;
+  env.wasm.wasmBinary = await readFile(new URL('runtime.wasm', folder));
+  const session = await InferenceSession.create(await readFile(new URL('u2netp.onnx', folder)));
+  const [input, output] = [session.inputNames[0]!, session.outputNames[0]!];
+  return async (planes: Float32Array): Promise<Float32Array> => {
+    const results = await session.run({ [input]: new Tensor('float32', planes, [1, 3, SIDE, SIDE]) }, [
+      output,
+    ]);
+    return results[output]!.data as Float32Array;
+  };
+}
+
+let model: ReturnType<typeof loadModel> | undefined;
+
+/** The picture's red, green and blue at another size. */
+export const resizeToRgb = (
+  { data, width, height }: Raster,
+  toWidth: number,
+  toHeight: number,
+): Promise<Buffer> =>
+  sharp(data, { raw: { width, height, channels: 4, premultiplied: true }, limitInputPixels: false })
+    .resize(toWidth, toHeight, { fit: 'fill' })
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+
+/** How likely each part of a photograph is to be its subject, from 0 to 1. */
+export async function findSubject(image: Raster): Promise<Field> {
+  const rgb = await resizeToRgb(image, SIDE, SIDE);
+  const brightest = rgb.reduce((most, value) => Math.max(most, value), 1);
+  const planes = new Float32Array(rgb.length);
+  for (let c = 0; c < 3; c++)
+    for (let i = 0; i < SIDE * SIDE; i++)
+      planes[c * SIDE * SIDE + i] = (rgb[i * 3 + c]! / brightest - MEAN[c]!) / DEVIATION[c]!;
+  model ??= loadModel();
+  const scores = await (await model)(planes);
+  const highest = scores.reduce((most, value) => Math.max(most, value), 1e-6);
+  return { values: scores.map((score) => score / highest), channels: 1, width: SIDE, height: SIDE };
+}
