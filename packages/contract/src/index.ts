@@ -4,6 +4,7 @@ export * from './cart';
 export * from './checkout';
 export * from './credit';
 export * from './errors';
+export * from './gang-sheets';
 export * from './notifications';
 export * from './orders';
 export * from './production';

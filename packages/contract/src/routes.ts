@@ -5,6 +5,7 @@ import { artworkRoutes } from './artwork';
 import { cartRoutes } from './cart';
 import { checkoutRoutes } from './checkout';
 import { creditRoutes } from './credit';
+import { gangSheetRoutes } from './gang-sheets';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { productionRoutes } from './production';
@@ -22,6 +23,7 @@ export const routes = {
   ...cartRoutes,
   ...checkoutRoutes,
   ...creditRoutes,
+  ...gangSheetRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...productionRoutes,

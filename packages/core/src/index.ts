@@ -2,6 +2,7 @@ export * from './finished-sheet';
 export * from './inches';
 export * from './money';
 export * from './order-state';
+export * from './outline-at';
 export * from './refund-shares';
 export * from './repeat-on-sheet';
 export * from './totals';

@@ -1,3 +1,4 @@
+import type { InkOutline } from '@printshop/core';
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment, primaryId } from '../columns';
 import type { PrintPlan } from '../sale';
@@ -8,7 +9,7 @@ export const artworkOutlines = pgTable('artwork_outlines', {
   artworkId: uuid()
     .primaryKey()
     .references(() => artworks.id, { onDelete: 'cascade' }),
-  outline: jsonb().$type<[number, number][]>().notNull(),
+  outline: jsonb().$type<InkOutline>().notNull(),
 });
 
 /** A row's layout never changes: an edit makes a new row, so a cart line or order that names one has frozen it. */

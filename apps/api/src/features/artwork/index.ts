@@ -1,3 +1,3 @@
 export { printSource } from './print-source';
-export { type ArtworkRow, readArtworks } from './read-artwork';
+export { type ArtworkRow, readArtworks, toArtwork } from './read-artwork';
 export { storeUpload } from './store-upload';

@@ -1,1 +1,2 @@
+export { outlineOf, outlinesOf } from './outline-of';
 export { readSheets, type SheetRow } from './read-sheets';
