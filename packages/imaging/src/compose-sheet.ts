@@ -1,41 +1,68 @@
-import { type Position, PRINT_DPI, type SizeIn, toPrintPx } from '@printshop/core';
-import sharp from 'sharp';
-import { openAtPrintSize, type PrintSource } from './render-piece';
+import { closeSync, mkdtempSync, openSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { type SizeIn, toPrintPx } from '@printshop/core';
+import { PrintPngWriter } from './sheet/print-png-writer';
+import { mix, readRows } from './sheet/sprite';
+import { type SheetPiece, type Stamp, stampsOf } from './sheet/stamps';
 
-const CLEAR = { r: 0, g: 0, b: 0, alpha: 0 };
+export type { SheetPiece };
 
-/** One design at one size, and everywhere it goes on the sheet. */
-export interface SheetPiece extends SizeIn {
-  source: PrintSource;
-  positions: Position[];
-}
+const STRIP_ROWS = 32;
 
-/** Writes the print file of a sheet. */
-export async function composeSheet(sheet: SizeIn, pieces: SheetPiece[], outPath: string): Promise<void> {
-  const layers = [];
-  for (const piece of pieces) {
-    const upright = await (await openAtPrintSize(piece.source, piece))
-      .png({ compressionLevel: 0 })
-      .toBuffer();
-    for (const [degrees, positions] of byRotation(piece.positions)) {
-      const input = await sharp(upright).rotate(degrees, { background: CLEAR }).toBuffer();
-      const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
-      const leftIn = Math.min(0, piece.widthIn * cos) + Math.min(0, -piece.heightIn * sin);
-      const topIn = Math.min(0, piece.widthIn * sin) + Math.min(0, piece.heightIn * cos);
-      for (const { xIn, yIn } of positions)
-        layers.push({ input, left: toPrintPx(xIn + leftIn), top: toPrintPx(yIn + topIn) });
-    }
+/** Pieces' boxes overlap where they nest, so only ink is laid down. */
+function drawSpan(span: Int32Array, from: number, strip: Int32Array, to: number, count: number): void {
+  for (let index = 0; index < count; index++) {
+    const pixel = span[from + index] as number;
+    const alpha = pixel >>> 24;
+    if (alpha === 255) strip[to + index] = pixel;
+    if (alpha === 0 || alpha === 255) continue;
+    const under = strip[to + index] as number;
+    strip[to + index] =
+      under === 0 ? pixel : mix(pixel | (255 << 24), under, under, under, alpha, 256 - alpha, 0, 0);
   }
-  const [width, height] = [toPrintPx(sheet.widthIn), toPrintPx(sheet.heightIn)];
-  await sharp({ create: { width, height, channels: 4, background: CLEAR }, limitInputPixels: false })
-    .composite(layers)
-    .withDensity(PRINT_DPI)
-    .png()
-    .toFile(outPath);
 }
 
-const byRotation = (positions: Position[]): [number, Position[]][] =>
-  [...new Set(positions.map((position) => position.rotationDeg))].map((degrees) => [
-    degrees,
-    positions.filter((position) => position.rotationDeg === degrees),
-  ]);
+/** Writes the print file of a sheet. It works a strip at a time, so memory does not depend on the sheet's length. */
+export async function composeSheet(sheet: SizeIn, pieces: SheetPiece[], outPath: string): Promise<void> {
+  const [width, height] = [toPrintPx(sheet.widthIn), toPrintPx(sheet.heightIn)];
+  const folder = mkdtempSync(join(dirname(outPath), 'sprites-'));
+  const file = openSync(outPath, 'w');
+  try {
+    const { stamps, get, release } = stampsOf(pieces, folder);
+    const waiting = stamps.sort((a, b) => b.top - a.top);
+    const spans = new Int32Array(
+      STRIP_ROWS * stamps.reduce((widest, stamp) => Math.max(widest, stamp.width), 0),
+    );
+    const png = new PrintPngWriter(file, width, height, STRIP_ROWS);
+    const active = new Set<Stamp>();
+    for (let top = 0; top < height; top += STRIP_ROWS) {
+      const bottom = Math.min(height, top + STRIP_ROWS);
+      while ((waiting.at(-1)?.top ?? bottom) < bottom) active.add(waiting.pop() as Stamp);
+      for (const stamp of active) {
+        const sprite = stamp.shared.sprite ?? (await get(stamp.shared));
+        const [from, to] = [Math.max(0, top - stamp.top), Math.min(stamp.height, bottom - stamp.top)];
+        if (from < to) readRows(sprite, from, to, spans);
+        for (let row = from; row < to; row++) {
+          const [start, end] = [sprite.offsets[row] as number, sprite.offsets[row + 1] as number];
+          const left = stamp.left + (sprite.starts[row] as number);
+          const [x, xEnd] = [Math.max(0, left), Math.min(width, left + end - start)];
+          drawSpan(
+            spans,
+            start - (sprite.offsets[from] as number) + x - left,
+            png.strip,
+            (stamp.top + row - top) * width + x,
+            xEnd - x,
+          );
+        }
+        if (to < stamp.height) continue;
+        active.delete(stamp);
+        release(stamp.shared);
+      }
+      png.writeStrip(bottom - top);
+    }
+    png.finish();
+  } finally {
+    closeSync(file);
+    rmSync(folder, { recursive: true });
+  }
+}

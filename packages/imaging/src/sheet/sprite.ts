@@ -1,0 +1,188 @@
+import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
+
+// A pixel is one little-endian word, so alpha is its top byte.
+
+/** A turned piece, in pixels from its origin. */
+export interface SpriteBounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** A piece's pixels in a scratch file, so that memory does not grow with the sheet. Rows keep only their inked span. */
+export interface Sprite extends SpriteBounds {
+  path: string;
+  /** Each row's first column. */
+  starts: Int32Array;
+  /** Where each row begins in the file, in pixels, and then where the last one ends. */
+  offsets: Float64Array;
+}
+
+const WRITE_BATCH_PX = 1 << 18;
+
+/** Exact at quarter turns, so that those move pixels without resampling them. */
+function turn(degrees: number): [cos: number, sin: number] {
+  const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+  return degrees % 90 === 0 ? [Math.round(cos), Math.round(sin)] : [cos, sin];
+}
+
+export function turnedBounds(width: number, height: number, degrees: number): SpriteBounds {
+  const [cos, sin] = turn(degrees);
+  const left = Math.floor(Math.min(0, width * cos) + Math.min(0, -height * sin));
+  const top = Math.floor(Math.min(0, width * sin) + Math.min(0, height * cos));
+  const right = Math.ceil(Math.max(0, width * cos) + Math.max(0, -height * sin));
+  const bottom = Math.ceil(Math.max(0, width * sin) + Math.max(0, height * cos));
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/** Wraps a file in libvips's own format, which is a 64-byte header and then raw rows. */
+export function uprightSprite(path: string, width: number, height: number): Sprite {
+  const offsets = Float64Array.from({ length: height + 1 }, (_, row) => 64 / 4 + row * width);
+  return { path, left: 0, top: 0, width, height, starts: new Int32Array(height), offsets };
+}
+
+export function readRows({ path, offsets }: Sprite, from: number, to: number, into: Int32Array): void {
+  const [start, end] = [offsets[from] as number, offsets[to] as number];
+  const file = openSync(path, 'r');
+  try {
+    if (readSync(file, into, 0, 4 * (end - start), 4 * start) < 4 * (end - start))
+      throw new Error(`${path} was cut short`);
+  } finally {
+    closeSync(file);
+  }
+}
+
+/** Mixes four pixels by weights that total 256. Colors count by their alpha, so a clear pixel tints nothing. */
+export function mix(
+  p: number,
+  q: number,
+  r: number,
+  s: number,
+  wp: number,
+  wq: number,
+  wr: number,
+  ws: number,
+): number {
+  if ((p & q & r & s) >>> 24 === 255) {
+    // Two channels to a multiplication.
+    const redBlue =
+      (p & 0xff00ff) * wp + (q & 0xff00ff) * wq + (r & 0xff00ff) * wr + (s & 0xff00ff) * ws + 0x800080;
+    const green = (p & 0xff00) * wp + (q & 0xff00) * wq + (r & 0xff00) * wr + (s & 0xff00) * ws + 0x8000;
+    return ((redBlue >>> 8) & 0xff00ff) | ((green >>> 8) & 0xff00) | (255 << 24);
+  }
+  const [ap, aq, ar, as] = [(p >>> 24) * wp, (q >>> 24) * wq, (r >>> 24) * wr, (s >>> 24) * ws];
+  const alpha = ap + aq + ar + as;
+  if (alpha < 128) return 0;
+  let pixel = ((alpha + 128) >> 8) << 24;
+  for (let shift = 0; shift < 24; shift += 8) {
+    const total =
+      ((p >> shift) & 255) * ap +
+      ((q >> shift) & 255) * aq +
+      ((r >> shift) & 255) * ar +
+      ((s >> shift) & 255) * as;
+    pixel |= (total / alpha + 0.5) << shift;
+  }
+  return pixel;
+}
+
+const pixelOrClear = (pixels: Int32Array, width: number, height: number, x: number, y: number): number =>
+  x >= 0 && y >= 0 && x < width && y < height ? (pixels[y * width + x] as number) : 0;
+
+/** Samples `count` points along a line through the upright picture. Its arguments are in 1/256 of a pixel. */
+function sampleLine(
+  pixels: Int32Array,
+  width: number,
+  height: number,
+  line: [number, number, number, number],
+  out: Int32Array,
+  count: number,
+): void {
+  const [startX, startY, stepX, stepY] = line;
+  for (let index = 0; index < count; index++) {
+    // Truncation rounds the wrong way below zero, so it is done two pixels further on.
+    const u = ((startX + index * stepX + 512) | 0) - 512;
+    const v = ((startY + index * stepY + 512) | 0) - 512;
+    const x = u >> 8;
+    const y = v >> 8;
+    let p: number, q: number, r: number, s: number;
+    if (x >= 0 && y >= 0 && x < width - 1 && y < height - 1) {
+      const at = y * width + x;
+      p = pixels[at] as number;
+      q = pixels[at + 1] as number;
+      r = pixels[at + width] as number;
+      s = pixels[at + width + 1] as number;
+    } else {
+      p = pixelOrClear(pixels, width, height, x, y);
+      q = pixelOrClear(pixels, width, height, x + 1, y);
+      r = pixelOrClear(pixels, width, height, x, y + 1);
+      s = pixelOrClear(pixels, width, height, x + 1, y + 1);
+    }
+    if (p === q && p === r && p === s) {
+      out[index] = p;
+      continue;
+    }
+    const across = u & 255;
+    const down = v & 255;
+    const both = (across * down + 128) >> 8;
+    out[index] = mix(p, q, r, s, 256 - across - down + both, across - both, down - both, both);
+  }
+}
+
+/** The steps along a line for which `start + step * n` lies between -1 and `size`. */
+function stepsWithin(start: number, step: number, size: number): [number, number] {
+  if (Math.abs(step) < 1e-9) return start > -1 && start < size ? [-Infinity, Infinity] : [0, 0];
+  const [a, b] = [(-1 - start) / step, (size - start) / step];
+  return [Math.floor(Math.min(a, b)), Math.ceil(Math.max(a, b))];
+}
+
+/** Turns an upright picture into a new sprite at `path`. */
+export function turnSprite(
+  pixels: Int32Array,
+  { width, height }: SpriteBounds,
+  degrees: number,
+  path: string,
+): Sprite {
+  const [cos, sin] = turn(degrees);
+  const bounds = turnedBounds(width, height, degrees);
+  const sprite = {
+    ...bounds,
+    path,
+    starts: new Int32Array(bounds.height),
+    offsets: new Float64Array(bounds.height + 1),
+  };
+  const line = new Int32Array(bounds.width);
+  const batch = new Int32Array(WRITE_BATCH_PX + bounds.width);
+  const file = openSync(path, 'w');
+  try {
+    let batched = 0;
+    for (let row = 0; row < bounds.height; row++) {
+      // The center of the row's first pixel, turned back into the upright picture.
+      const [x, y] = [bounds.left + 0.5, bounds.top + row + 0.5];
+      const [u, v] = [x * cos + y * sin - 0.5, y * cos - x * sin - 0.5];
+      const [[uFrom, uTo], [vFrom, vTo]] = [stepsWithin(u, cos, width), stepsWithin(v, -sin, height)];
+      const first = Math.max(0, uFrom, vFrom);
+      let [from, to] = [0, Math.max(0, Math.min(bounds.width, uTo, vTo) - first)];
+      sampleLine(
+        pixels,
+        width,
+        height,
+        [(u + first * cos) * 256, (v - first * sin) * 256, cos * 256, -sin * 256],
+        line,
+        to,
+      );
+      while (from < to && (line[from] as number) >>> 24 === 0) from++;
+      while (to > from && (line[to - 1] as number) >>> 24 === 0) to--;
+      batch.set(line.subarray(from, to), batched);
+      batched += to - from;
+      sprite.starts[row] = first + from;
+      sprite.offsets[row + 1] = (sprite.offsets[row] as number) + to - from;
+      if (batched < WRITE_BATCH_PX && row < bounds.height - 1) continue;
+      writeFileSync(file, batch.subarray(0, batched));
+      batched = 0;
+    }
+  } finally {
+    closeSync(file);
+  }
+  return sprite;
+}
