@@ -22,6 +22,8 @@ run('npm run --silent types');
 run('tsx scripts/check-migrations.ts');
 run('vitest run');
 run('playwright test');
+run('tsx scripts/test-phone.ts');
+run('tsx scripts/check-native.ts');
 
 if (!findPostgres())
   console.warn(

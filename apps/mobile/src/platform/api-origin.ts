@@ -1,4 +1,11 @@
 import { apiUrl } from '../../app.json';
 import { storage } from './storage';
 
-export const apiOrigin = (): string => storage.read('api-origin') ?? apiUrl;
+const KEY = 'api-origin';
+
+export const apiOrigin = (): string => storage.read(KEY) ?? apiUrl;
+
+/** A store build has an HTTPS address and keeps it, so nobody can be talked into signing in elsewhere. */
+export const setApiOrigin: ((origin: string) => void) | undefined = apiUrl.startsWith('https:')
+  ? undefined
+  : (origin) => storage.write(KEY, origin);

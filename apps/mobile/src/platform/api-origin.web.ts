@@ -1,1 +1,3 @@
 export const apiOrigin = (): string => location.origin;
+
+export const setApiOrigin: ((origin: string) => void) | undefined = undefined;

@@ -7,6 +7,7 @@ import { useNavigate } from '../../data/navigation';
 import { Box, Button, Divider, FormError, FormField, Text } from '../../ui';
 import { Screen } from '../../widgets/Screen';
 import { EMAIL_FIELD } from './fields';
+import { ServerButton } from './ServerButton';
 import { useEnter } from './use-enter';
 
 export default function SignInScreen(): ReactElement {
@@ -35,6 +36,7 @@ export default function SignInScreen(): ReactElement {
       </Box>
       <Divider />
       <Button label="Create an account" onPress={() => navigation.replace('Register')} />
+      <ServerButton />
     </Screen>
   );
 }

@@ -1,0 +1,67 @@
+import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { getGenericPassword } from 'react-native-keychain';
+import notifee from 'react-native-notify-kit';
+import { request } from 'react-native-permissions';
+import { App } from '../src/app/App';
+
+configure({ asyncUtilTimeout: 60_000 });
+// Replies from a real server arrive outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const ICON = pathToFileURL(
+  resolve(__dirname, '../ios/PrintShop/Images.xcassets/AppIcon.appiconset/icon.png'),
+).href;
+
+const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a new customer goes from a photo to a paid order, and is still signed in after a restart', async () => {
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: ICON, fileName: 'mark.png', type: 'image/png' }] });
+  const app = await render(<App />);
+
+  await tap('DTF transfers', 'link');
+  await type('Width', '10');
+  await tap('Upload');
+  await tap('Create an account');
+  await type('Your name', 'Pat Buyer');
+  await type('Email', `${Platform.OS}-${Date.now()}@example.test`);
+  await type('Password', 'correct horse');
+  await tap('Create account');
+
+  await tap('Upload');
+  if (Platform.OS === 'ios') {
+    request.mockResolvedValueOnce('blocked');
+    await tap('Photos');
+    await screen.findByText(/Photo access is off/);
+  }
+  await tap('Photos');
+  await screen.findByText('$3.00 each');
+  expect(request).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 0);
+  await tap('Add to cart');
+
+  await tap('Free pickup', 'radio');
+  await tap('Checkout · $5.94');
+  await type('Card number', '4242424242424242');
+  await type('Expiration', '1239');
+  await type('Security code', '123');
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+  await tap('Pay $5.94');
+  await screen.findByRole('button', { name: 'Track this order' });
+  expect(notifee.requestPermission).toHaveBeenCalled();
+  expect(await getGenericPassword({ service: 'printshop.session' })).toHaveProperty('password');
+
+  await app.unmount();
+  await render(<App />);
+  await tap(/^Order \d+, Paid/);
+  expect(await screen.findByText(/DTF · 10 × 10 in/)).toBeOnTheScreen();
+});
+
+// Lets the store's last batched update fire before Jest removes its timers.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 500)));
