@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { serviceWorker } from './web/service-worker-plugin.mts';
 
 const require = createRequire(import.meta.url);
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
@@ -28,7 +29,7 @@ const worklets: Plugin = {
 const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig(({ mode }) => ({
-  plugins: [worklets, react()],
+  plugins: [worklets, react(), serviceWorker],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     alias: [

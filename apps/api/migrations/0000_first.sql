@@ -1,3 +1,9 @@
+CREATE TABLE "erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"order_ids" uuid[] NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "artworks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -138,20 +144,32 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
-	"token" text PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
 	"user_id" uuid NOT NULL,
-	"platform" text NOT NULL
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token"),
+	CONSTRAINT "device_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"muted_types" jsonb NOT NULL,
+	"by_mail" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
 	"event_key" text NOT NULL,
 	"type" text NOT NULL,
 	"order_id" uuid,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "notifications_eventKey_unique" UNIQUE("event_key")
 );
@@ -184,6 +202,7 @@ CREATE TABLE "orders" (
 	"address" jsonb,
 	"shipping_method" text,
 	"shipping_rate" jsonb,
+	"pickup_code" text,
 	"po_number" text,
 	"blind" boolean DEFAULT false NOT NULL,
 	"sender_name" text,
@@ -229,6 +248,18 @@ CREATE TABLE "payment_alerts" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"resolved_at" timestamp with time zone,
 	CONSTRAINT "payment_alerts_eventKey_unique" UNIQUE("event_key")
+);
+--> statement-breakpoint
+CREATE TABLE "problem_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"message" text NOT NULL,
+	"photo_key" text,
+	"answer" text,
+	"answered_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "print_files" (
@@ -349,10 +380,14 @@ ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_user_id_users_id_fk"
 ALTER TABLE "artwork_outlines" ADD CONSTRAINT "artwork_outlines_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_events" ADD CONSTRAINT "item_events_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "print_files" ADD CONSTRAINT "print_files_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -369,13 +404,15 @@ CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> stat
 CREATE INDEX "credit_entries_user_id_created_at_index" ON "credit_entries" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "gang_sheets_user_id_created_at_index" ON "gang_sheets" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "item_events_item_id_index" ON "item_events" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "order_items_order_id_index" ON "order_items" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_items_state_index" ON "order_items" USING btree ("state");--> statement-breakpoint
-CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_number_index" ON "orders" USING btree ("user_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "orders_status_ship_date_index" ON "orders" USING btree ("status","ship_date");--> statement-breakpoint
 CREATE INDEX "card_refunds_created_at_index" ON "card_refunds" USING btree ("created_at") WHERE "card_refunds"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "problem_reports_order_id_index" ON "problem_reports" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "problem_reports_user_id_index" ON "problem_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refunded_items_refund_id_index" ON "refunded_items" USING btree ("refund_id");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sessions_subject_id_index" ON "sessions" USING btree ("subject_id");--> statement-breakpoint

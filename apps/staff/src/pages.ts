@@ -1,4 +1,4 @@
-import { ListChecks } from 'lucide-react';
+import { ListChecks, MessageSquareWarning } from 'lucide-react';
 import { lazy } from 'react';
 import type { Page } from './page';
 
@@ -8,5 +8,10 @@ export const pages: Page[] = [
     path: '/',
     component: lazy(() => import('./floor/QueuePage')),
     menu: { group: 'Floor', label: 'Queue', icon: ListChecks, key: 'q' },
+  },
+  {
+    path: '/problems',
+    component: lazy(() => import('./problems/ProblemsPage')),
+    menu: { group: 'Floor', label: 'Problem reports', icon: MessageSquareWarning },
   },
 ];

@@ -8,6 +8,11 @@ export interface Failure {
   fields?: Record<string, string>;
 }
 
+export const UNREACHABLE: Failure = {
+  code: 'unreachable',
+  message: "Can't reach the shop. Check your connection and try again.",
+};
+
 export class ApiFailure extends Error {
   readonly failure: Failure;
   constructor(failure: Failure) {
@@ -19,12 +24,6 @@ export class ApiFailure extends Error {
 /** Reads anything that a call or a hook can throw. */
 export function toFailure(error: unknown): Failure {
   if (error instanceof ApiFailure) return error.failure;
-  if (isAxiosError<{ error?: ErrorBody }>(error))
-    return (
-      error.response?.data?.error ?? {
-        code: 'unreachable',
-        message: "Can't reach the shop. Check your connection and try again.",
-      }
-    );
+  if (isAxiosError<{ error?: ErrorBody }>(error)) return error.response?.data?.error ?? UNREACHABLE;
   return { code: 'internal', message: 'Something went wrong. Try again.' };
 }

@@ -10,7 +10,7 @@ import {
   type Tokens,
 } from '@printshop/contract';
 import axios, { type AxiosRequestConfig } from 'axios';
-import { ApiFailure, toFailure } from './api-failure';
+import { ApiFailure, type Failure, toFailure } from './api-failure';
 
 const TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 600_000;
@@ -45,6 +45,8 @@ export interface ClientOptions {
   /** Called when the server has definitely rejected the session. */
   onSessionEnd?: () => void;
   onReachable?: (reachable: boolean) => void;
+  /** Hears how each call ended. */
+  onCalled?: (name: RouteName, failure?: Failure) => void;
 }
 
 export interface Client {
@@ -83,7 +85,14 @@ function toRequest(route: Route, input: object | undefined, options: CallOptions
   };
 }
 
-export function createClient({ origin, role, tokenStore, onSessionEnd, onReachable }: ClientOptions): Client {
+export function createClient({
+  origin,
+  role,
+  tokenStore,
+  onSessionEnd,
+  onReachable,
+  onCalled,
+}: ClientOptions): Client {
   const http = axios.create({ headers: tokenStore ? {} : { [SESSION_HEADER]: 'cookie' } });
   let accessToken: string | undefined;
   let refreshing: Promise<void> | undefined;
@@ -135,19 +144,38 @@ export function createClient({ origin, role, tokenStore, onSessionEnd, onReachab
 
   const refreshOnce = (): Promise<void> => (refreshing ??= renew());
 
+  async function sendSignedIn(
+    route: Route,
+    input: object | undefined,
+    options?: CallOptions,
+  ): Promise<unknown> {
+    const startedIn = epoch;
+    if (!accessToken) await refreshOnce();
+    const usedToken = accessToken;
+    try {
+      return await send(route, input, options);
+    } catch (error) {
+      // One customer's call is never repeated as the next customer.
+      if (toFailure(error).code !== 'unauthenticated' || epoch !== startedIn) throw error;
+      if (accessToken === usedToken) await refreshOnce();
+      return send(route, input, options);
+    }
+  }
+
   return {
     async call(name, ...[input, options]) {
       const route: Route = routes[name];
-      const attempt = () => send(route, input as object, options) as Promise<Reply<typeof name>>;
-      if (route.access === 'public') return attempt();
-      if (!accessToken) await refreshOnce();
-      const usedToken = accessToken;
       try {
-        return await attempt();
+        const reply = await (route.access === 'public' ? send : sendSignedIn)(
+          route,
+          input as object,
+          options,
+        );
+        onCalled?.(name);
+        return reply as Reply<typeof name>;
       } catch (error) {
-        if (toFailure(error).code !== 'unauthenticated') throw error;
-        if (accessToken === usedToken) await refreshOnce();
-        return attempt();
+        onCalled?.(name, toFailure(error));
+        throw error;
       }
     },
     async startSession(tokens) {

@@ -45,6 +45,9 @@ export interface ActionState {
 
 export type Action<Name extends RouteName> = (...rest: CallArguments<Name>) => Promise<Reply<Name>>;
 
+/** Stands between each query and its call, as a cache on the device does. */
+export type LoadQuery = (name: RouteName, input: unknown, fetch: () => Promise<unknown>) => Promise<unknown>;
+
 const routeOf = (name: RouteName): Route => routes[name];
 const TOPICS = Object.values<Route>(routes).flatMap((route) => [
   ...(route.reads ?? []),
@@ -52,10 +55,10 @@ const TOPICS = Object.values<Route>(routes).flatMap((route) => [
 ]);
 
 /** RTK Query over the route table: any route is a query or an action by its name alone. */
-export function createHooks(client: Client) {
+export function createHooks(client: Client, load: LoadQuery = (_name, _input, fetch) => fetch()) {
   const call = client.call as (name: RouteName, input: unknown) => Promise<unknown>;
   const run = (name: RouteName, input: unknown) =>
-    call(name, input).then(
+    load(name, input, () => call(name, input)).then(
       (data) => ({ data }),
       (error: unknown) => ({ error: toFailure(error) }),
     );

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './addresses';
 export * from './artwork';
 export * from './cart';
@@ -7,8 +8,10 @@ export * from './errors';
 export * from './gang-sheets';
 export * from './notifications';
 export * from './orders';
+export * from './problems';
 export * from './production';
 export * from './refunds';
+export * from './reorder';
 export * from './route';
 export * from './routes';
 export * from './settings';

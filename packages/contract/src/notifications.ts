@@ -9,8 +9,12 @@ export const NOTIFICATION_TYPES = [
   'hold',
   'cancellation',
   'refund',
+  'reply',
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+/** The Android channel that the app creates and the server's pushes name. */
+export const NOTIFICATION_CHANNEL = 'orders';
 
 export const notification = z.object({
   id,
@@ -19,9 +23,17 @@ export const notification = z.object({
   title: z.string(),
   body: z.string(),
   read: z.boolean(),
+  /** Its type was switched off, so it is listed but never announced. */
+  muted: z.boolean(),
   createdAt: moment,
 });
 export type Notification = z.output<typeof notification>;
+
+export const notificationSettings = z.object({
+  mutedTypes: z.array(z.enum(NOTIFICATION_TYPES)).max(NOTIFICATION_TYPES.length),
+  byMail: z.boolean(),
+});
+export type NotificationSettings = z.output<typeof notificationSettings>;
 
 export const notificationRoutes = defineRoutes({
   listNotifications: {
@@ -30,14 +42,40 @@ export const notificationRoutes = defineRoutes({
     access: 'customer',
     summary: 'Lists notifications, newest first',
     input: z.object({ page }),
-    reply: listOf(notification),
+    reply: listOf(notification).extend({ unread: z.int() }),
     reads: ['notifications'],
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    access: 'customer',
+    summary: 'Marks one notification as read, or without an id, all of them',
+    input: z.object({ id: id.optional() }),
+    reply: done,
+    changes: ['notifications'],
+  },
+  getNotificationSettings: {
+    method: 'GET',
+    path: '/notifications/settings',
+    access: 'customer',
+    summary: 'Returns the types that are switched off, and whether the others are also mailed',
+    reply: notificationSettings,
+    reads: ['me'],
+  },
+  setNotificationSettings: {
+    method: 'PUT',
+    path: '/notifications/settings',
+    access: 'customer',
+    summary: 'Replaces the notification settings',
+    input: notificationSettings,
+    reply: notificationSettings,
+    changes: ['me'],
   },
   registerDevice: {
     method: 'POST',
     path: '/devices',
     access: 'customer',
-    summary: "Gives this device's push token to the signed-in customer",
+    summary: "Gives this device's push token to the signed-in customer, until they sign out",
     input: z.object({ token: text(1000, 'Send the token.'), platform: z.enum(['ios', 'android', 'web']) }),
     reply: done,
   },

@@ -4,7 +4,7 @@ import { postalAddress } from './addresses';
 import { pricedLine } from './cart';
 import { totals, tradeTerms } from './checkout';
 import { refund } from './refunds';
-import { byId, cents, defineRoutes, id, listOf, moment, page } from './route';
+import { byId, cents, defineRoutes, id, listOf, moment, page, text } from './route';
 
 export const orderItem = pricedLine.extend({
   orderId: id,
@@ -26,6 +26,9 @@ export const order = totals.extend({
   addressId: id.nullable(),
   address: postalAddress.nullable(),
   shippingMethod: z.string().nullable(),
+  /** What the customer says at the counter. Null for an order that ships. */
+  pickupCode: z.string().nullable(),
+  receiptUrl: z.string(),
   sameDay: z.boolean(),
   priority: z.boolean(),
   shipDate: z.iso.date(),
@@ -41,10 +44,28 @@ export const orderRoutes = defineRoutes({
     method: 'GET',
     path: '/orders',
     access: 'customer',
-    summary: 'Lists orders, newest first',
-    input: z.object({ page }),
+    summary:
+      'Lists orders, newest first. Each word of q must be in a number, PO, recipient, item or tracking number',
+    input: z.object({ page, q: text(100).optional(), status: z.enum(ORDER_STATUSES).optional() }),
     reply: listOf(order),
     reads: ['orders'],
+  },
+  cancelOrder: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    access: 'customer',
+    summary: 'Cancels and refunds an order, until printing starts',
+    input: byId,
+    reply: order,
+    changes: ['orders', 'me', 'credit', 'notifications'],
+  },
+  getReceipt: {
+    method: 'GET',
+    path: '/receipts/:id',
+    access: 'public',
+    summary: "Returns a printable receipt, given the signature in its order's receiptUrl",
+    input: z.object({ id, signature: z.string().max(100) }),
+    reply: 'text/html',
   },
   getOrder: {
     method: 'GET',

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { accountRoutes } from './account';
 import { addressRoutes } from './addresses';
 import { arrangeRoutes } from './arrange';
 import { artworkRoutes } from './artwork';
@@ -8,7 +9,9 @@ import { creditRoutes } from './credit';
 import { gangSheetRoutes } from './gang-sheets';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
+import { problemRoutes } from './problems';
 import { productionRoutes } from './production';
+import { reorderRoutes } from './reorder';
 import { shopRoutes } from './shop';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
@@ -17,6 +20,7 @@ import { userRoutes } from './users';
 export const API_PREFIX = '/api/v1';
 
 export const routes = {
+  ...accountRoutes,
   ...addressRoutes,
   ...arrangeRoutes,
   ...artworkRoutes,
@@ -26,7 +30,9 @@ export const routes = {
   ...gangSheetRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...problemRoutes,
   ...productionRoutes,
+  ...reorderRoutes,
   ...shopRoutes,
   ...staffRoutes,
   ...systemRoutes,

@@ -1,3 +1,4 @@
+export * from './can-cancel';
 export * from './finished-sheet';
 export * from './inches';
 export * from './money';
@@ -6,4 +7,5 @@ export * from './outline-at';
 export * from './refund-shares';
 export * from './repeat-on-sheet';
 export * from './totals';
+export * from './tracking';
 export * from './transfer-price';

@@ -1,7 +1,9 @@
 import type { Handler } from '../http/handle';
 import type { Worker } from '../jobs/job-queue';
 import type { Shop } from '../shop';
+import * as account from './account/routes';
 import * as artwork from './artwork/routes';
+import * as cancellation from './cancellation/routes';
 import * as cart from './cart/routes';
 import * as checkout from './checkout/routes';
 import * as credit from './credit/routes';
@@ -10,8 +12,10 @@ import * as gangSheets from './gang-sheets/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
 import * as payments from './payments/routes';
+import * as problems from './problems/routes';
 import * as production from './production/routes';
 import * as rateLimits from './rate-limits/routes';
+import * as reorder from './reorder/routes';
 import * as sessions from './sessions/routes';
 import * as settings from './settings/routes';
 import * as staff from './staff/routes';
@@ -19,7 +23,9 @@ import * as system from './system/routes';
 import * as users from './users/routes';
 
 const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
+  account,
   artwork,
+  cancellation,
   cart,
   checkout,
   credit,
@@ -28,8 +34,10 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   notifications,
   orders,
   payments,
+  problems,
   production,
   rateLimits,
+  reorder,
   sessions,
   settings,
   staff,

@@ -35,7 +35,12 @@ export async function createServer(shop: Shop, handlers: Handler[]): Promise<Fas
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: [
+          "'self'",
+          'data:',
+          'blob:',
+          ...(shop.config.POSTHOG_KEY ? [new URL(shop.config.POSTHOG_HOST).origin] : []),
+        ],
         // A phone on the shop's own network opens the demo over plain HTTP.
         upgradeInsecureRequests: null,
       },

@@ -5,11 +5,11 @@ import type { Db } from '../db/database';
 import { SetUpError } from '../set-up-error';
 import type { FileStore } from './files/file-store';
 import { localFiles } from './files/local-files';
-import { localMail } from './mail/local-mail';
+import { chooseMail } from './mail/choose-mail';
 import type { Mailer } from './mail/mailer';
 import { localPayments } from './payments/local-payments';
 import type { PaymentProvider } from './payments/payment-provider';
-import { localPush } from './push/local-push';
+import { choosePush } from './push/choose-push';
 import type { PushSender } from './push/push-sender';
 import { localShipping } from './shipping/local-shipping';
 import type { ShippingProvider } from './shipping/shipping-provider';
@@ -30,9 +30,9 @@ export async function chooseProviders(config: Config, db: Db, clock: Clock): Pro
   if (config.kind === 'real') throw new SetUpError('A real shop cannot run on test cards.');
   return {
     files: localFiles(join(config.DATA_DIR, 'files')),
-    mail: localMail,
+    mail: await chooseMail(config),
     payments: localPayments(db, clock),
-    push: localPush,
+    push: await choosePush(config),
     shipping: localShipping,
     tax: tableTax,
   };

@@ -6,10 +6,12 @@ import { watchConnection } from '../data/connection';
 import { createStore } from '../data/store';
 import { ToastHost, useIsDark } from '../ui';
 import { Navigator } from './Navigator';
+import { useAnalytics } from './use-analytics';
 import { usePush } from './use-push';
 
 function Shell(): ReactElement {
   usePush();
+  useAnalytics();
   return (
     <SafeAreaProvider>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />

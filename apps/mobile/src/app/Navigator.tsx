@@ -8,9 +8,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { scheme } from '../../app.json';
-import { type ScreenParams, TABS } from '../data/navigation';
+import { trackScreen } from '../data/analytics';
+import { type ScreenDefinition, type ScreenParams, TABS } from '../data/navigation';
+import { useUserId } from '../data/session';
 import { apiOrigin } from '../platform/api-origin';
 import { useColors, useIsDark } from '../ui';
+import { ScreenBoundary } from './ScreenBoundary';
 import { ScreenGate } from './ScreenGate';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
@@ -31,6 +34,18 @@ const linking = {
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) } },
 } as LinkingOptions<ScreenParams>;
 
+/** A customer's screen is mounted afresh for the next customer, so it keeps nothing of the last. */
+function GuardedScreen(screen: ScreenDefinition): ReactElement {
+  const userId = useUserId();
+  return (
+    <ScreenBoundary key={screen.needsSignIn && userId} title={screen.title}>
+      <ScreenGate {...screen} />
+    </ScreenBoundary>
+  );
+}
+
+const reportScreen = (): void => trackScreen(navigationRef.getCurrentRoute()?.name);
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
@@ -40,7 +55,7 @@ function Tabs(): ReactElement {
     >
       {tabs.map((screen) => (
         <Tab.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-          {() => <ScreenGate {...screen} />}
+          {() => <GuardedScreen {...screen} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -61,13 +76,15 @@ export function Navigator(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={reportScreen}
+      onStateChange={reportScreen}
       theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stacked.map((screen) => (
           <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
-            {() => <ScreenGate {...screen} />}
+            {() => <GuardedScreen {...screen} />}
           </Stack.Screen>
         ))}
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import { builderScreens } from '../features/builder/screens';
 import { cartScreens } from '../features/cart/screens';
 import { catalogScreens } from '../features/catalog/screens';
 import { homeScreens } from '../features/home/screens';
+import { notificationScreens } from '../features/notifications/screens';
 import { orderScreens } from '../features/orders/screens';
 import { paymentScreens } from '../features/payment/screens';
 import { signInScreens } from '../features/sign-in/screens';
@@ -16,6 +17,7 @@ export const screens: ScreenTable = {
   ...cartScreens,
   ...catalogScreens,
   ...homeScreens,
+  ...notificationScreens,
   ...orderScreens,
   ...paymentScreens,
   ...signInScreens,

@@ -1,6 +1,8 @@
 import { createClient, createHooks } from '@printshop/client';
 import { apiOrigin } from '../platform/api-origin';
 import { tokenStore } from '../platform/token-store';
+import { trackCall } from './analytics';
+import { loadOrRecall } from './saved-replies';
 
 /** The store fills these in, since it is built on the client. */
 export const clientEvents: { onSessionEnd?: () => void; onReachable?: (reachable: boolean) => void } = {};
@@ -9,8 +11,9 @@ export const client = createClient({
   origin: apiOrigin,
   role: 'customer',
   tokenStore,
+  onCalled: trackCall,
   onSessionEnd: () => clientEvents.onSessionEnd?.(),
   onReachable: (reachable) => clientEvents.onReachable?.(reachable),
 });
 
-export const { api, useQuery, usePages, useAction } = createHooks(client);
+export const { api, useQuery, usePages, useAction } = createHooks(client, loadOrRecall);

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 import { apiOrigin } from '../platform/api-origin';
 import { api, clientEvents } from './api';
+import { answerFromSaved } from './saved-replies';
 
 const CHECK_TIMEOUT_MS = 8000;
 const RECHECK_OFFLINE_MS = 2000;
@@ -43,6 +44,7 @@ export function watchConnection(dispatch: Dispatch): () => void {
     // Null means that a check is under way.
     if (isInternetReachable === null || isInternetReachable === isOnline) return;
     isOnline = isInternetReachable;
+    answerFromSaved(!isOnline);
     dispatch(isOnline ? onOnline() : onOffline());
   });
 

@@ -2,6 +2,7 @@ import type { Query } from '@printshop/client';
 import type { Tokens, User } from '@printshop/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { loadRemotePush } from '../platform/remote-push';
 import { client, useQuery } from './api';
 
 export interface SessionState {
@@ -46,7 +47,11 @@ export function useSession(): SessionActions {
     async signOut() {
       dispatch(session.actions.signedOut());
       // With no network the device still forgets the session, and the server's copy runs out by itself.
-      await client.endSession().catch(() => undefined);
+      // Its push token is then dropped at FCM instead, which stops that session's messages.
+      await client
+        .endSession()
+        .catch(async () => (await loadRemotePush())?.unregister?.())
+        .catch(() => undefined);
     },
   };
 }

@@ -1,8 +1,11 @@
 import { combineSlices, configureStore, type Store, type UnknownAction } from '@reduxjs/toolkit';
+import { localNotifications } from '../platform/local-notifications';
 import { storage } from '../platform/storage';
+import { forgetAnalyticsId } from './analytics';
 import { api, clientEvents } from './api';
 import { offline } from './connection';
 import { drafts } from './drafts';
+import { forgetSavedReplies } from './saved-replies';
 import { session } from './session';
 import { uploads } from './uploads';
 
@@ -20,6 +23,12 @@ function reducer(state: State | undefined, action: UnknownAction): State {
   return combined(changesHands && state ? { api: state.api, offline: state.offline } : state, action);
 }
 
+function forgetCustomer(): void {
+  forgetSavedReplies();
+  forgetAnalyticsId();
+  localNotifications.clear().catch(() => undefined);
+}
+
 /** One for each launch of the app. */
 export function createStore(): Store<State> {
   const store = configureStore({
@@ -35,8 +44,10 @@ export function createStore(): Store<State> {
     const [before, now] = [previous, store.getState()];
     previous = now;
     for (const name of KEPT) if (now[name] !== before[name]) storage.write(name, JSON.stringify(now[name]));
-    if (before.session.userId && now.session.userId !== before.session.userId)
+    if (before.session.userId && now.session.userId !== before.session.userId) {
+      forgetCustomer();
       store.dispatch(api.util.resetApiState());
+    }
   });
   clientEvents.onSessionEnd = () => store.dispatch(session.actions.expired());
   return store;

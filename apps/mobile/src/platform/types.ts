@@ -27,10 +27,43 @@ export type LazyWithSkia = <Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ) => ComponentType<Props>;
 
-export interface LocalNotifications {
-  askPermission(): Promise<void>;
-  show(message: { id: string; title: string; body: string }): Promise<void>;
+export interface OpenedMessage {
+  id: string;
+  orderId: string | null;
 }
+
+export interface PushMessage extends OpenedMessage {
+  title: string;
+  body: string;
+  /** Refreshes the screens, and is not announced. */
+  muted?: boolean;
+}
+
+/** Each `on…` returns a function that stops listening. */
+export interface PushProvider {
+  /** Resolves to this device's token. */
+  register(): Promise<string>;
+  onMessage(handler: (message: PushMessage) => void): () => void;
+  unregister?(): Promise<void>;
+  onTokenChange?(handler: (token: string) => void): () => void;
+  /** A tap on a message that the system showed by itself. */
+  onOpen?(handler: (message: OpenedMessage) => void): () => void;
+}
+
+/** Resolves to nothing where the build has no Firebase. */
+export type LoadRemotePush = () => Promise<PushProvider | undefined>;
+
+export interface LocalNotifications {
+  isAllowed(): Promise<boolean>;
+  askPermission(): Promise<void>;
+  /** False when the customer has not allowed notifications. */
+  show(message: PushMessage): Promise<boolean>;
+  onOpen(handler: (message: OpenedMessage) => void): () => void;
+  /** Takes down every notification that is showing. */
+  clear(): Promise<void>;
+}
+
+export type ReloadCode = () => void;
 
 export interface SliderProps {
   label: string;

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Bell from 'lucide-react-native/icons/bell';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -40,8 +41,17 @@ function CartAndAccount(): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
   const lines = useQuery('getCart', undefined, { skip: !isSignedIn }).data?.lines.length ?? 0;
+  const unread = useQuery('listNotifications', {}, { skip: !isSignedIn }).data?.unread ?? 0;
   return (
     <Box row>
+      {isSignedIn && (
+        <IconButton
+          label={`Notifications, ${unread} unread`}
+          icon={Bell}
+          count={unread}
+          onPress={() => navigation.navigate('Notifications', undefined, { pop: true })}
+        />
+      )}
       <IconButton
         label={`Cart, ${countOf(lines, 'item')}`}
         icon={ShoppingBag}

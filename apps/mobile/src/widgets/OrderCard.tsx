@@ -3,7 +3,8 @@ import { formatCents, ORDER_STATUS_LABELS, type OrderStatus, sum } from '@prints
 import type { ReactElement } from 'react';
 import { countOf, formatDate } from '../data/format';
 import { useNavigate } from '../data/navigation';
-import { Badge, Box, Tap, Text, Thumb, type Tone } from '../ui';
+import { Badge, Box, Card, Tap, Text, Thumb, type Tone } from '../ui';
+import { ReorderButton } from './ReorderButton';
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
   placed: 'secondary',
@@ -15,40 +16,55 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'error',
 };
 
-export const OrderStatusBadge = ({ status }: { status: OrderStatus }): ReactElement => (
-  <Badge label={ORDER_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+const isOnHold = ({ items }: Order): boolean => items.some(({ state }) => state === 'held');
+const statusLabel = (order: Order): string =>
+  isOnHold(order) ? 'On hold' : ORDER_STATUS_LABELS[order.status];
+
+export const OrderStatusBadge = ({ order }: { order: Order }): ReactElement => (
+  <Badge label={statusLabel(order)} tone={isOnHold(order) ? 'warning' : STATUS_TONES[order.status]} />
 );
 
 export function OrderCard({ order }: { order: Order }): ReactElement {
   const navigation = useNavigate();
-  const pieces = sum(order.items.map((item) => item.quantity));
+  const { items } = order;
+  const pieces = sum(items.map((item) => item.quantity));
+  const titles = [...new Set(items.map((item) => item.title))];
   return (
-    <Tap
-      card
-      label={`Order ${order.number}, ${ORDER_STATUS_LABELS[order.status]}`}
-      onPress={() => navigation.navigate('Order', { id: order.id })}
-      pad={12}
-      gap={12}
-    >
-      <Box row gap={8}>
-        <Text variant="heading" grow>
-          Order {order.number}
-        </Text>
-        <OrderStatusBadge status={order.status} />
+    <Card pad={0} gap={0}>
+      <Tap
+        label={`Order ${order.number}, ${statusLabel(order)}`}
+        onPress={() => navigation.navigate('Order', { id: order.id })}
+        pad={12}
+        gap={12}
+        radius="card"
+      >
+        <Box row gap={8}>
+          <Text variant="heading" grow>
+            Order {order.number}
+          </Text>
+          <OrderStatusBadge order={order} />
+        </Box>
+        <Box row gap={8}>
+          {items.slice(0, 2).map((item) => (
+            <Thumb key={item.id} url={item.thumbUrl} size={56} />
+          ))}
+          <Text variant="caption" numberOfLines={3} grow style={{ marginLeft: 4 }}>
+            {titles.slice(0, 2).join(', ')}
+            {titles.length > 2 ? ` and ${titles.length - 2} more` : ''}
+          </Text>
+        </Box>
+      </Tap>
+      <Box row gap={8} padX={12} style={{ paddingBottom: 12 }}>
+        <Box grow>
+          <Text variant="strong" figures>
+            {formatCents(order.totalCents + order.creditAppliedCents)}
+          </Text>
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {formatDate(order.createdAt)} · {countOf(pieces, 'piece')}
+          </Text>
+        </Box>
+        <ReorderButton order={order} />
       </Box>
-      <Box row gap={8}>
-        {order.items.slice(0, 4).map((item) => (
-          <Thumb key={item.id} url={item.thumbUrl} size={52} />
-        ))}
-      </Box>
-      <Box row gap={8}>
-        <Text variant="caption" tone="secondary" grow>
-          {formatDate(order.createdAt)} · {countOf(pieces, 'piece')}
-        </Text>
-        <Text variant="strong" figures>
-          {formatCents(order.totalCents + order.creditAppliedCents)}
-        </Text>
-      </Box>
-    </Tap>
+    </Card>
   );
 }

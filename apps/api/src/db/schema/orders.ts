@@ -31,6 +31,7 @@ export const orders = pgTable(
     shippingMethod: text(),
     /** The service that was paid for. */
     shippingRate: jsonb().$type<ShippingRate>(),
+    pickupCode: text(),
     poNumber: text(),
     blind: boolean().notNull().default(false),
     senderName: text(),
@@ -51,7 +52,7 @@ export const orders = pgTable(
     createdAt: moment().notNull(),
   },
   (order) => [
-    index().on(order.userId, order.createdAt),
+    index().on(order.userId, order.createdAt, order.number),
     index().on(order.status, order.shipDate),
     check(
       'totals_add_up',

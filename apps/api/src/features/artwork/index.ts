@@ -1,3 +1,5 @@
+export { deleteLibrary } from './delete-library';
 export { printSource } from './print-source';
+export { purgeArtwork } from './purge-artwork';
 export { type ArtworkRow, readArtworks, toArtwork } from './read-artwork';
 export { storeUpload } from './store-upload';

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { ShipPromise } from '@printshop/core/calendar';
 import { only, type Tx } from '../../db/database';
 import type { Sale } from '../../db/sale';
@@ -14,6 +14,12 @@ interface PaidSale {
   paidAt: Date;
 }
 
+/** Leaves out vowels, and characters that are mistaken for others. */
+const CODE_CHARACTERS = '34679CDFHJKMNPRTWX';
+
+const newPickupCode = (): string =>
+  Array.from({ length: 5 }, () => CODE_CHARACTERS[randomInt(CODE_CHARACTERS.length)]).join('');
+
 export async function createOrder(tx: Tx, { sale, promise, paidAt, ...ids }: PaidSale): Promise<OrderRow> {
   const { lines, totals, rate, leadDays: _inPromise, ...terms } = sale;
   const order = only(
@@ -27,6 +33,7 @@ export async function createOrder(tx: Tx, { sale, promise, paidAt, ...ids }: Pai
         status: 'paid',
         shippingMethod: rate?.name,
         shippingRate: rate,
+        pickupCode: sale.fulfillment === 'pickup' ? newPickupCode() : null,
         createdAt: paidAt,
       })
       .returning(),

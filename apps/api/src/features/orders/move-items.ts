@@ -6,6 +6,7 @@ import { itemEvents, orderItems, orders } from '../../db/schema/orders';
 import type { Shop } from '../../shop';
 import { earnCashback } from '../credit';
 import { announceProgress } from './announce-progress';
+import { eraseIfOwnerless } from './anonymize-orders';
 import type { OrderRow } from './read-orders';
 
 export interface LockedItem {
@@ -58,6 +59,7 @@ export async function moveItems(shop: Shop, tx: Tx, locked: LockedItem[], move: 
     );
     if (status !== order.status) await tx.update(orders).set({ status }).where(eq(orders.id, order.id));
     if (status === 'completed') await earnCashback(shop, tx, order);
+    await eraseIfOwnerless(shop, tx, { ...order, status });
     await announceProgress(shop, tx, { ...order, status }, move);
   }
 }

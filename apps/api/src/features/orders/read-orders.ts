@@ -1,5 +1,5 @@
-import { type Order, type OrderItem, PAGE_SIZE, type Reply } from '@printshop/contract';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { API_PREFIX, type Order, type OrderItem } from '@printshop/contract';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { found } from '../../api-error';
 import type { Db } from '../../db/database';
 import { itemEvents, orderItems, orders } from '../../db/schema/orders';
@@ -34,6 +34,7 @@ export async function withItems(db: Db, signer: Signer, rows: OrderRow[]): Promi
         ...order,
         number: String(order.number),
         createdAt,
+        receiptUrl: `${API_PREFIX}/receipts/${order.id}?signature=${signer.sign('receipt', order.id)}`,
         refunds: refunds.filter((refund) => refund.orderId === order.id),
         items: items
           .filter(({ item }) => item.orderId === order.id)
@@ -49,22 +50,6 @@ export async function withItems(db: Db, signer: Signer, rows: OrderRow[]): Promi
       };
     },
   );
-}
-
-export async function listOrders(
-  { db, signer }: Shop,
-  userId: string,
-  page: number,
-): Promise<Reply<'listOrders'>> {
-  const own = eq(orders.userId, userId);
-  const rows = await db
-    .select()
-    .from(orders)
-    .where(own)
-    .orderBy(desc(orders.createdAt))
-    .limit(PAGE_SIZE)
-    .offset((page - 1) * PAGE_SIZE);
-  return { items: await withItems(db, signer, rows), total: await db.$count(orders, own) };
 }
 
 export async function readOrder({ db, signer }: Shop, userId: string, id: string): Promise<Order> {

@@ -35,17 +35,17 @@ async function forEachOrder(
 /**
  * Cancels lines, puts their blanks back in stock and refunds them: all of them or none.
  * Lines that are canceled already are left alone, so a repeat is harmless. The caller checks whose they are.
+ * `check` runs once their orders are locked, and refuses by throwing.
  */
 export function cancelAndRefund(
   shop: Shop,
-  { itemIds, onlyIfQueued, ...terms }: RefundRequest & { onlyIfQueued?: boolean },
+  { itemIds, check, ...terms }: RefundRequest & { check?: (tx: Tx) => Promise<void> },
 ): Promise<Refund[]> {
   return shop.db.transaction(async (tx) => {
     const live = (await lockItems(tx, itemIds)).filter(({ item }) => item.state !== 'cancelled');
+    await check?.(tx);
     for (const { item } of live) {
       const { title } = item.line.shown;
-      if (onlyIfQueued && item.state !== 'queued')
-        throw new ApiError('wrong_state', `${title} can no longer be canceled here. Contact the shop.`);
       if (item.state === 'shipped' || item.state === 'pickedUp')
         throw new ApiError('wrong_state', `${title} has left the shop. Refund it without canceling.`);
     }

@@ -5,9 +5,11 @@ import { type Call, type Handler, handle, OK } from '../../http/handle';
 import { work } from '../../jobs/work';
 import type { Shop } from '../../shop';
 import { countAttempt, type Limit } from '../rate-limits';
-import { checkPassword, startSession } from '../sessions';
+import { checkPassword, endOneSession, startSession } from '../sessions';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
+import { changeEmail, changePassword, updateProfile } from './change-account';
 import { createUser } from './create-user';
+import { listDevices } from './list-devices';
 import { readUser } from './read-user';
 import { mailResetLink, mailResetLinkJob, resetPassword } from './reset-password';
 
@@ -45,6 +47,16 @@ export const handlers: Handler[] = [
     return signInAs(shop, await resetPassword(shop, call.input.token, call.input.password), call);
   }),
   handle('getMe', ({ db }, { userId }) => readUser(db, userId)),
+  handle('updateMe', ({ db }, { userId, input }) =>
+    updateProfile(db, userId, input).then(() => readUser(db, userId)),
+  ),
+  handle('changePassword', (shop, call) => changePassword(shop, call).then(() => OK)),
+  handle('changeEmail', (shop, call) => changeEmail(shop, call).then(() => readUser(shop.db, call.userId))),
+  handle('listSignedInDevices', async ({ db }, { userId, sessionId }) => {
+    const items = await listDevices(db, userId, sessionId);
+    return { items, total: items.length };
+  }),
+  handle('signOutDevice', ({ db }, { userId, input }) => endOneSession(db, userId, input.id).then(() => OK)),
 
   handle('listAddresses', async ({ db }, { userId }) => {
     const items = await listAddresses(db, userId);

@@ -9,4 +9,6 @@ export interface FileStore {
   localPath(key: string, scratchFolder: string): Promise<string>;
   /** Missing keys are fine. */
   remove(keys: string[]): Promise<void>;
+  /** Removes every key in a folder. A missing folder is fine. */
+  removeFolder(folder: string): Promise<void>;
 }

@@ -31,6 +31,7 @@ export function localFiles(root: string): FileStore {
       return handle ? { bytes: (await handle.stat()).size, stream: handle.createReadStream() } : undefined;
     },
     localPath: async (key) => join(root, key),
+    removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
     async remove(keys) {
       await Promise.all(keys.map((key) => rm(join(root, key), { force: true })));
     },

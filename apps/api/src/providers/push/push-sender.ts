@@ -5,7 +5,10 @@ export interface PushMessage {
   data: { id: string; type: string; orderId?: string };
 }
 
+/** `rejected` means that the token is dead. */
+export type PushOutcome = 'sent' | 'rejected' | { retryAfterSeconds: number };
+
 export interface PushSender {
-  /** Resolves to `rejected` when the token is dead. Throws when the message should be tried again. */
-  send(message: PushMessage): Promise<'sent' | 'rejected'>;
+  /** Throws when the message should be tried again, and the service has not said when. */
+  send(message: PushMessage): Promise<PushOutcome>;
 }

@@ -1,26 +1,79 @@
+import Bell from 'lucide-react-native/icons/bell';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactElement } from 'react';
-import { useOpenTab } from '../../data/navigation';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactElement, useState } from 'react';
+import { useNavigate, useOpenTab } from '../../data/navigation';
 import { useMe, useSession } from '../../data/session';
-import { Button, Card, Text } from '../../ui';
+import { Badge, Box, Button, Card, type Children, ListRow, Section, Text } from '../../ui';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
+import { EmailSheet, PasswordSheet, ProfileSheet } from './account-sheets';
+
+const Group = ({ title, children }: { title: string; children: Children }): ReactElement => (
+  <Section title={title}>
+    <Card gap={0} padY={4}>
+      {children}
+    </Card>
+  </Section>
+);
 
 export default function AccountScreen(): ReactElement {
-  const me = useMe();
+  const query = useMe();
+  const me = query.data;
   const { signOut } = useSession();
+  const { navigate } = useNavigate();
   const openTab = useOpenTab();
+  const [sheet, setSheet] = useState<'profile' | 'email' | 'password'>();
+  const close = (): void => setSheet(undefined);
   return (
     <Screen title="Account" narrow actions={null}>
-      {me.data ? (
-        <Card gap={4}>
-          <Text variant="title">{me.data.name}</Text>
-          <Text tone="secondary">{me.data.email}</Text>
-        </Card>
+      {me ? (
+        <Box gap={4} pad={16} fill="ink" radius="card">
+          <Box row gap={8}>
+            <Text variant="title" tone="onInk" grow>
+              {me.name}
+            </Text>
+            {me.vipStatus === 'active' && <Badge tone="vip" label="VIP" />}
+          </Box>
+          <Text tone="onInkSecondary">{[me.businessName, me.email].filter(Boolean).join('\n')}</Text>
+        </Box>
       ) : (
-        <Pending of={[me]} heights={[88]} />
+        <Pending of={[query]} heights={[88]} />
       )}
-      <Button label="Sign out" icon={LogOut} onPress={() => signOut().then(() => openTab('Home'))} />
+      <Group title="Ordering">
+        <ListRow label="Profile" icon={UserRound} onPress={() => setSheet('profile')} />
+        <ListRow label="Addresses" icon={MapPin} onPress={() => navigate('Addresses')} />
+        <ListRow label="Notification settings" icon={Bell} onPress={() => navigate('NotificationSettings')} />
+      </Group>
+      <Group title="Security and privacy">
+        <ListRow label="Change email" icon={Mail} onPress={() => setSheet('email')} />
+        <ListRow label="Change password" icon={KeyRound} onPress={() => setSheet('password')} />
+        <ListRow label="Signed-in devices" icon={MonitorSmartphone} onPress={() => navigate('Devices')} />
+        <ListRow
+          label="Privacy"
+          detail="Analytics, and a copy of your data"
+          icon={ShieldCheck}
+          onPress={() => navigate('Privacy')}
+        />
+        <ListRow label="Delete account" icon={Trash} onPress={() => navigate('DeleteAccount')} />
+      </Group>
+      <Button
+        label="Sign out"
+        icon={LogOut}
+        onPress={() => {
+          openTab('Home');
+          return signOut();
+        }}
+      />
+      {sheet === 'profile' && me && <ProfileSheet me={me} onClose={close} />}
+      {sheet === 'email' && <EmailSheet onClose={close} />}
+      {sheet === 'password' && <PasswordSheet onClose={close} />}
     </Screen>
   );
 }

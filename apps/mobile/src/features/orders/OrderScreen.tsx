@@ -1,43 +1,113 @@
-import { formatAddress } from '@printshop/contract';
-import type { ReactElement } from 'react';
+import type { Order, Refund } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import { type ReactElement, useState } from 'react';
 import { useQuery } from '../../data/api';
-import { formatShopDay } from '../../data/format';
+import { countOf, formatDate } from '../../data/format';
 import { useParams } from '../../data/navigation';
-import { Box, Card, Text } from '../../ui';
-import { OrderStatusBadge } from '../../widgets/OrderCard';
+import { Box, Button, Card, Notice, Section, Text } from '../../ui';
 import { Pending } from '../../widgets/Pending';
+import { ReorderButton } from '../../widgets/ReorderButton';
 import { Screen } from '../../widgets/Screen';
 import { TotalsCard } from '../../widgets/TotalsCard';
+import { OrderHelp, ProblemReports } from './OrderHelp';
 import { OrderItemCard } from './OrderItemCard';
+import { OrderSummary } from './OrderSummary';
+
+const ITEMS_AT_ONCE = 25;
+/** Most steps of an item raise no notification. */
+const REFRESH_MS = 15_000;
+
+function RefundNotice({
+  cardCents,
+  creditCents,
+  withheldCents,
+  status,
+  reason,
+  createdAt,
+}: Refund): ReactElement {
+  const toCard = {
+    succeeded: 'went back to your card',
+    pending: 'is on its way to your card',
+    failed: "couldn't be sent to your card, and the shop has been told",
+  };
+  const lines = [
+    reason,
+    cardCents > 0 && `${formatCents(cardCents)} ${toCard[status]}.`,
+    creditCents > 0 && `${formatCents(creditCents)} went to your store credit.`,
+    withheldCents > 0 && `${formatCents(withheldCents)} was kept for cashback already spent.`,
+  ];
+  return (
+    <Notice
+      tone={status === 'failed' ? 'warning' : 'success'}
+      title={`Refund, ${formatDate(createdAt)}`}
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+function PressingInstructions({ items }: Pick<Order, 'items'>): ReactElement | null {
+  const ordered = new Set(
+    items.filter(({ state }) => state !== 'cancelled').map((item) => item.transferProductId),
+  );
+  const products = useQuery('listTransferProducts').data?.items.filter(({ id }) => ordered.has(id)) ?? [];
+  const finishes = [...new Map(products.map((product) => [product.finishId, product])).values()];
+  if (finishes.length === 0) return null;
+  return (
+    <Section title="How to apply">
+      <Card>
+        {finishes.map(({ finishId, name, pressing }) => (
+          <Box key={finishId}>
+            <Text variant="label">{name}</Text>
+            <Text>{pressing}</Text>
+          </Box>
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 export default function OrderScreen(): ReactElement {
-  const query = useQuery('getOrder', useParams('Order'), { refetchOnMountOrArgChange: true });
-  const shop = useQuery('getShop').data;
+  const query = useQuery('getOrder', useParams('Order'), {
+    refetchOnMountOrArgChange: true,
+    pollingInterval: REFRESH_MS,
+  });
+  const [shown, setShown] = useState(ITEMS_AT_ONCE);
   const order = query.currentData;
   if (!order)
     return (
       <Screen title="Order">
-        <Pending of={[query]} heights={[110, 240, 200]} />
+        <Pending of={[query]} heights={[140, 240, 200]} />
       </Screen>
     );
-  const place = order.address ?? shop?.address;
+  const hidden = order.items.length - shown;
   return (
-    <Screen title={`Order ${order.number}`} aside={<TotalsCard totals={order} />}>
+    <Screen
+      title={`Order ${order.number}`}
+      aside={
+        <Box gap={12}>
+          <TotalsCard totals={order} />
+          <OrderHelp order={order} />
+        </Box>
+      }
+      footer={<ReorderButton kind="primary" order={order} />}
+    >
       <Box gap={12}>
-        <Card gap={4}>
-          <OrderStatusBadge status={order.status} />
-          <Text variant="heading">
-            {order.fulfillment === 'pickup' ? 'Pickup' : order.shippingMethod} · promised{' '}
-            {formatShopDay(order.shipDate)}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {place && `${place.name}, ${formatAddress(place)}`}
-          </Text>
-        </Card>
-        {order.items.map((item) => (
-          <OrderItemCard key={item.id} item={item} fulfillment={order.fulfillment} />
+        <OrderSummary order={order} />
+        {order.refunds.map((refund) => (
+          <RefundNotice key={refund.id} {...refund} />
         ))}
+        <ProblemReports orderId={order.id} />
+        {order.items.slice(0, shown).map((item) => (
+          <OrderItemCard key={item.id} item={item} order={order} />
+        ))}
+        {hidden > 0 && (
+          <Button
+            label={`Show ${countOf(Math.min(hidden, ITEMS_AT_ONCE), 'more item')}`}
+            onPress={() => setShown(shown + ITEMS_AT_ONCE)}
+          />
+        )}
       </Box>
+      <PressingInstructions items={order.items} />
     </Screen>
   );
 }

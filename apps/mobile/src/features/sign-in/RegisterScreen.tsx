@@ -5,8 +5,9 @@ import { useForm } from 'react-hook-form';
 import { client } from '../../data/api';
 import { useNavigate } from '../../data/navigation';
 import { Box, Button, FormError, FormField } from '../../ui';
+import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '../../widgets/account-fields';
+import { ProfileFields } from '../../widgets/ProfileFields';
 import { Screen } from '../../widgets/Screen';
-import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './fields';
 import { useEnter } from './use-enter';
 
 export default function RegisterScreen(): ReactElement {
@@ -21,20 +22,7 @@ export default function RegisterScreen(): ReactElement {
   return (
     <Screen title="Create account" narrow actions={null}>
       <Box gap={16}>
-        <FormField control={control} name="name" label="Your name" autoComplete="name" />
-        <FormField
-          control={control}
-          name="businessName"
-          label="Business name (optional)"
-          autoComplete="organization"
-        />
-        <FormField
-          control={control}
-          name="phone"
-          label="Phone (optional)"
-          inputMode="tel"
-          autoComplete="tel"
-        />
+        <ProfileFields control={control} />
         <FormField control={control} {...EMAIL_FIELD} />
         <FormField
           control={control}

@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import { client } from '../../data/api';
 import { useNavigate, useParams } from '../../data/navigation';
 import { Box, Button, FormError, FormField, Notice, Text } from '../../ui';
+import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from '../../widgets/account-fields';
 import { Screen } from '../../widgets/Screen';
-import { EMAIL_FIELD, NEW_PASSWORD_FIELD } from './fields';
 import { useEnter } from './use-enter';
 
 function AskForLink(): ReactElement {

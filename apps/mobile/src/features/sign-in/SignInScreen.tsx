@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { client } from '../../data/api';
 import { useNavigate } from '../../data/navigation';
 import { Box, Button, Divider, FormError, FormField, Text } from '../../ui';
+import { EMAIL_FIELD } from '../../widgets/account-fields';
 import { Screen } from '../../widgets/Screen';
-import { EMAIL_FIELD } from './fields';
 import { ServerButton } from './ServerButton';
 import { useEnter } from './use-enter';
 

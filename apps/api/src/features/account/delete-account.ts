@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../../api-error';
+import { erasures } from '../../db/schema/account';
+import { orders } from '../../db/schema/orders';
+import { problemReports } from '../../db/schema/problems';
+import type { Shop } from '../../shop';
+import { deleteLibrary } from '../artwork';
+import { lockCart } from '../cart';
+import { closeCheckout, readOpenCheckout } from '../checkout';
+import { finishErasuresJob } from '../orders';
+import { removeUser } from '../users';
+
+const stillPaying = (): ApiError =>
+  new ApiError('payment_in_progress', 'A payment is still going through. Try again in a minute.');
+
+/** Takes effect at once for the customer. Files, and what unfinished orders need, are cleared by `finishErasures`. */
+export async function deleteAccount(shop: Shop, userId: string): Promise<void> {
+  const checkout = await readOpenCheckout(shop.db, userId);
+  if (checkout && !(await closeCheckout(shop, checkout))) throw stillPaying();
+
+  const reports = await shop.db.transaction(async (tx) => {
+    // Under this lock no checkout begins and no order is made.
+    await lockCart(tx, userId);
+    if (await readOpenCheckout(tx, userId)) throw stillPaying();
+    const own = await tx.select({ id: orders.id }).from(orders).where(eq(orders.userId, userId));
+    const reported = await tx.select().from(problemReports).where(eq(problemReports.userId, userId));
+    await tx.insert(erasures).values({ userId, orderIds: own.map(({ id }) => id) });
+    await deleteLibrary(tx, userId, shop.clock.now());
+    await removeUser(tx, userId);
+    await shop.jobs.enqueue(tx, finishErasuresJob, undefined);
+    return reported;
+  });
+  await shop.files.remove(reports.flatMap(({ photoKey }) => photoKey ?? []));
+}

@@ -1,0 +1,45 @@
+import { eq } from 'drizzle-orm';
+import { addMinutes } from '../../clock';
+import { erasures } from '../../db/schema/account';
+import type { Shop } from '../../shop';
+import { deleteLibrary, purgeArtwork } from '../artwork';
+import { anonymizeOrder, finishedAmong } from '../orders';
+import { purgeLabels } from '../shipping';
+
+const BATCH = 200;
+/** An upload that was under way at the deletion can land after it, so the account is swept again. */
+const LINGER_MINUTES = 60;
+
+async function erase(
+  shop: Shop,
+  { userId, orderIds, createdAt }: typeof erasures.$inferSelect,
+): Promise<void> {
+  const { db } = shop;
+  const own = eq(erasures.userId, userId);
+  const waiting = new Set(orderIds);
+  for (let start = 0; start < orderIds.length; start += BATCH) {
+    const finished = await finishedAmong(db, orderIds.slice(start, start + BATCH));
+    await purgeLabels(shop, finished);
+    for (const id of finished) {
+      await anonymizeOrder(db, id);
+      waiting.delete(id);
+    }
+    await db
+      .update(erasures)
+      .set({ orderIds: [...waiting] })
+      .where(own);
+  }
+  await deleteLibrary(db, userId, shop.clock.now());
+  await purgeArtwork(shop, userId);
+  if (waiting.size > 0) return;
+  await shop.files.removeFolder(userId);
+  if (addMinutes(createdAt, LINGER_MINUTES) < new Date()) await db.delete(erasures).where(own);
+}
+
+/** Clears all that deleted accounts' unfinished orders no longer need. Safe to repeat, and to cut short. */
+export async function finishErasures(shop: Shop): Promise<void> {
+  const failures: unknown[] = [];
+  for (const erasure of await shop.db.select().from(erasures))
+    await erase(shop, erasure).catch((error) => failures.push(error));
+  if (failures.length > 0) throw new AggregateError(failures, 'Some deleted accounts could not be cleared');
+}

@@ -1,0 +1,18 @@
+import { type Handler, handle, OK } from '../../http/handle';
+import { work } from '../../jobs/work';
+import { finishErasuresJob } from '../orders';
+import { deleteAccount } from './delete-account';
+import { dataLink, downloadData } from './download-data';
+import { finishErasures } from './finish-erasures';
+
+export const handlers: Handler[] = [
+  handle('getAppServices', async ({ config: { FCM_SERVICE_ACCOUNT, POSTHOG_KEY, POSTHOG_HOST } }) => ({
+    push: FCM_SERVICE_ACCOUNT ? 'fcm' : 'local',
+    analytics: POSTHOG_KEY ? { key: POSTHOG_KEY, host: POSTHOG_HOST } : null,
+  })),
+  handle('getDataLink', async (shop, { sessionId }) => ({ url: dataLink(shop, sessionId) })),
+  handle('downloadData', (shop, { input, reply }) => downloadData(shop, input.ticket, reply)),
+  handle('deleteMe', (shop, { userId }) => deleteAccount(shop, userId).then(() => OK)),
+];
+
+export const workers = [work(finishErasuresJob, finishErasures)];

@@ -1,0 +1,2 @@
+export { closeCheckout } from './close-checkout';
+export { readOpenCheckout } from './read-checkout';

@@ -1,0 +1,71 @@
+import type { ParsedInput } from '@printshop/contract';
+import { eq } from 'drizzle-orm';
+import { ApiError, found, invalidField } from '../../api-error';
+import type { Db, Tx } from '../../db/database';
+import { passwordResets, users } from '../../db/schema/users';
+import type { Call } from '../../http/handle';
+import type { Shop } from '../../shop';
+import { checkPassword, endAllSessions, endOtherSessions, hashPassword } from '../sessions';
+import { readSettings } from '../settings';
+
+const UNIQUE_VIOLATION = '23505';
+
+export async function updateProfile(db: Db, userId: string, input: ParsedInput<'updateMe'>): Promise<void> {
+  const changes = Object.entries(input).map(([field, value]) => [field, value === '' ? null : value]);
+  if (changes.length > 0) await db.update(users).set(Object.fromEntries(changes)).where(eq(users.id, userId));
+}
+
+/** Guesses count against the same limits as at sign-in. Returns the account's email. */
+async function confirmPassword(shop: Shop, call: Call<'changePassword' | 'changeEmail'>): Promise<string> {
+  const user = found((await shop.db.select().from(users).where(eq(users.id, call.userId)))[0], 'account');
+  const attempt = { email: user.email, password: call.input.password, ip: call.request.ip };
+  await checkPassword(shop, attempt, user).catch((error: unknown) => {
+    const isWrong = error instanceof ApiError && error.body.code === 'wrong_credentials';
+    throw isWrong ? invalidField('password', "That isn't your current password.") : error;
+  });
+  return user.email;
+}
+
+/** Sent at once and not as a job, so that an old address never rests in the queue. */
+async function warnOwner({ db, mail, log }: Shop, to: string, what: string): Promise<void> {
+  const subject = `Your ${(await readSettings(db)).name} ${what} was changed`;
+  const text = `${subject}.\n\nIf that wasn't you, contact the shop right away.`;
+  mail.send({ to, subject, text }).catch((err) => log.error({ err }, 'A security notice was not sent'));
+}
+
+const voidResetLinks = (tx: Tx, userId: string) =>
+  tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
+
+export async function changePassword(shop: Shop, call: Call<'changePassword'>): Promise<void> {
+  const email = await confirmPassword(shop, call);
+  const passwordHash = await hashPassword(call.input.newPassword);
+  await shop.db.transaction(async (tx) => {
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, call.userId));
+    await voidResetLinks(tx, call.userId);
+    await endOtherSessions(tx, call.userId, call.sessionId);
+  });
+  await warnOwner(shop, email, 'password');
+}
+
+export async function changeEmail(shop: Shop, call: Call<'changeEmail'>): Promise<void> {
+  const { email } = call.input;
+  const oldEmail = await confirmPassword(shop, call);
+  if (email === oldEmail) return;
+  await shop.db
+    .transaction(async (tx) => {
+      await tx.update(users).set({ email }).where(eq(users.id, call.userId));
+      await voidResetLinks(tx, call.userId);
+    })
+    .catch((error: { cause?: { code?: string } }) => {
+      if (error.cause?.code !== UNIQUE_VIOLATION) throw error;
+      const message = 'That email already has an account.';
+      throw new ApiError('email_taken', message, { fields: { email: message } });
+    });
+  await warnOwner(shop, oldEmail, 'email address');
+}
+
+/** Every row that has an `ownerId` goes with it. */
+export async function removeUser(tx: Tx, userId: string): Promise<void> {
+  await endAllSessions(tx, userId);
+  await tx.delete(users).where(eq(users.id, userId));
+}

@@ -1,0 +1,4 @@
+import type { LoadRemotePush } from './types';
+
+/** A browser always polls. */
+export const loadRemotePush: LoadRemotePush = async () => undefined;

@@ -1,0 +1,53 @@
+import { toFailure } from '@printshop/client';
+import type { Order, OrderItem, QuoteRequest } from '@printshop/contract';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { useAction } from '../data/api';
+import { useOffline } from '../data/connection';
+import { useDraft } from '../data/drafts';
+import { useNavigate } from '../data/navigation';
+import { useReordered } from '../data/reordered';
+import { Button, toast } from '../ui';
+
+interface Props {
+  order: Order;
+  /** Reorders this line alone. */
+  item?: OrderItem;
+  kind?: 'primary' | 'secondary' | 'quiet';
+}
+
+/** Fills the cart and opens it, set to go where the order went, so that Checkout is the next tap. */
+export function ReorderButton({ order, item, kind }: Props): ReactElement {
+  const navigation = useNavigate();
+  const [reorder, { isRunning }] = useAction('reorder');
+  const [, setDelivery] = useDraft<Partial<QuoteRequest>>('delivery', {});
+  const [, setReordered] = useReordered();
+  async function fillCart(): Promise<void> {
+    const { lines, reordered } = await reorder({ id: order.id, itemIds: item && [item.id] });
+    const { fulfillment, addressId, blind, senderName } = order;
+    // A cart that was already under way keeps its own choices.
+    if (lines.length === reordered.length)
+      setDelivery({
+        fulfillment,
+        addressId: addressId ?? undefined,
+        shippingRateId: undefined,
+        blind,
+        senderName,
+      });
+    setReordered(reordered);
+    navigation.navigate('Cart', undefined, { pop: true });
+  }
+  return (
+    <Button
+      kind={kind}
+      icon={RotateCw}
+      label={item ? 'Reorder this item' : 'Reorder'}
+      spokenAs={item ? `Reorder this item: ${item.title}` : `Reorder order ${order.number}`}
+      busy={isRunning}
+      disabled={useOffline()}
+      onPress={() =>
+        fillCart().catch((error) => toast("Couldn't reorder", { body: toFailure(error).message }))
+      }
+    />
+  );
+}
