@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { serviceWorker } from './web/service-worker-plugin.mts';
+import { serviceWorker } from './web/service-worker-plugin.mjs';
 
 const require = createRequire(import.meta.url);
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];

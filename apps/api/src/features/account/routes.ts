@@ -7,7 +7,7 @@ import { finishErasures } from './finish-erasures';
 
 export const handlers: Handler[] = [
   handle('getAppServices', async ({ config: { FCM_SERVICE_ACCOUNT, POSTHOG_KEY, POSTHOG_HOST } }) => ({
-    push: FCM_SERVICE_ACCOUNT ? 'fcm' : 'local',
+    push: FCM_SERVICE_ACCOUNT ? ('fcm' as const) : ('local' as const),
     analytics: POSTHOG_KEY ? { key: POSTHOG_KEY, host: POSTHOG_HOST } : null,
   })),
   handle('getDataLink', async (shop, { sessionId }) => ({ url: dataLink(shop, sessionId) })),

@@ -50,9 +50,9 @@ function Toggles({ saved }: { saved: NotificationSettings }): ReactElement {
   // Saves go one after another, so that quick taps end on the last one.
   const lastSave = useRef<Promise<unknown>>(Promise.resolve());
   function change(changes: Partial<NotificationSettings>): void {
-    const next = { ...settings, ...changes };
-    setChanged(next);
-    lastSave.current = lastSave.current.then(() => save(next)).catch(() => setChanged(undefined));
+    const wanted = { ...settings, ...changes };
+    setChanged(wanted);
+    lastSave.current = lastSave.current.then(() => save(wanted)).catch(() => setChanged(undefined));
   }
   return (
     <>
