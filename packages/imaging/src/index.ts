@@ -1,5 +1,7 @@
 export { composeSheet, type SheetPiece } from './compose-sheet';
+export { editPicture } from './edit-picture';
 export { drawSheetProof, drawSheetThumb } from './picture-sheet';
-export { readUpload, type UploadedPicture } from './read-upload';
-export { renderPiece } from './render-piece';
+export { drawPageThumbs, readUpload, type UploadedPicture } from './read-upload';
+export { type PrintSource, renderPiece } from './render-piece';
 export { traceInk } from './trace-ink';
+export type { PictureVersion } from './write-version';

@@ -1,3 +1,5 @@
+export const DAMAGED = 'That file is damaged or cut short. Export it again.';
+
 /** A fault of the file, in words for the customer. The API answers with its code and message. */
 export class PictureError extends Error {
   readonly code: 'unsupported_file' | 'unreadable_file' | 'over_limit';
@@ -5,4 +7,10 @@ export class PictureError extends Error {
     super(message);
     this.code = code;
   }
+}
+
+/** Takes a decoder's failure for the file's fault, unless it is our own disk that failed. */
+export function blameFile(error: Error): never {
+  const isOurs = 'syscall' in error || /No space left|unable to open for write/i.test(error.message);
+  throw error instanceof PictureError || isOurs ? error : new PictureError('unreadable_file', DAMAGED);
 }

@@ -1,18 +1,20 @@
 import { PRINT_DPI, type SizeIn, toPrintPx } from '@printshop/core';
 import type { Sharp } from 'sharp';
+import { drawVector, openDrawing, type VectorView } from './formats/draw-vector';
 import { openPicture } from './open-picture';
 
 /** What an artwork version prints from. */
 export interface PrintSource {
   path: string;
+  /** Set when the file is a PDF or SVG, which is drawn afresh at each size. */
+  vector?: VectorView | null;
 }
 
 /** The artwork as 8-bit sRGB RGBA, at exactly the ordered size. */
-export async function openAtPrintSize(source: PrintSource, size: SizeIn): Promise<Sharp> {
-  return openPicture(source.path)
-    .resize(toPrintPx(size.widthIn), toPrintPx(size.heightIn), { fit: 'fill' })
-    .toColorspace('srgb')
-    .ensureAlpha();
+export async function openAtPrintSize({ path, vector }: PrintSource, size: SizeIn): Promise<Sharp> {
+  const [width, height] = [toPrintPx(size.widthIn), toPrintPx(size.heightIn)];
+  if (vector) return drawVector(await openDrawing(path, vector), vector.region, { width, height });
+  return openPicture(path).resize(width, height, { fit: 'fill' }).toColorspace('srgb').ensureAlpha();
 }
 
 /** Writes the print file of one piece. */

@@ -1,4 +1,4 @@
-import type { CartLine, PostalAddress, ShippingRate, TradeTerms } from '@printshop/contract';
+import type { CartLine, Finding, PostalAddress, ShippingRate, TradeTerms } from '@printshop/contract';
 import type { Fulfillment, Position, SizeIn, Totals } from '@printshop/core';
 
 // The shapes that quotes, checkouts and orders store as JSON. Changing one takes a migration.
@@ -13,6 +13,8 @@ export type PrintPlan =
   | ({ layout: 'repeat'; piece: PlannedPiece } & SizeIn)
   | ({ layout: 'placed'; pieces: (PlannedPiece & { positions: Position[] })[] } & SizeIn);
 
+export type AcceptedWarning = Pick<Finding, 'code' | 'title'> & { artworkId: string };
+
 /** A priced line: what the customer is shown, and what the shop needs to make and ship it. */
 export interface SaleLine {
   shown: Omit<CartLine, 'thumbUrl' | 'problems'>;
@@ -21,6 +23,8 @@ export interface SaleLine {
   finishId: string | null;
   print: PrintPlan | null;
   artworkIds: string[];
+  /** What preflight found at the ordered size. Absent on a blank. */
+  acceptedWarnings?: AcceptedWarning[];
   leadDays: number;
   /** Of the whole line. */
   weightOz: number;

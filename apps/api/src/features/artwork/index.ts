@@ -1,4 +1,5 @@
 export { deleteLibrary } from './delete-library';
+export { acceptedWarnings } from './preflight';
 export { printSource } from './print-source';
 export { purgeArtwork } from './purge-artwork';
 export { type ArtworkRow, readArtworks, toArtwork } from './read-artwork';

@@ -1,10 +1,11 @@
-import { and, eq, inArray, isNotNull, notExists, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, notExists, notInArray, or, sql } from 'drizzle-orm';
 import { artworks } from '../../db/schema/artwork';
 import { checkouts } from '../../db/schema/checkout';
 import { orderItems, orders } from '../../db/schema/orders';
 import type { Shop } from '../../shop';
+import { ownKeys } from './store-files';
 
-/** Removes deleted artwork for good, once no unfinished order or open checkout needs it. */
+/** Removes old drafts and deleted artwork for good, once no unfinished order or open checkout needs it. */
 export async function purgeArtwork({ db, files }: Shop, userId?: string): Promise<void> {
   const neededByOrder = db
     .select({ id: orders.id })
@@ -31,7 +32,10 @@ export async function purgeArtwork({ db, files }: Shop, userId?: string): Promis
     .from(artworks)
     .where(
       and(
-        isNotNull(artworks.deletedAt),
+        or(
+          isNotNull(artworks.deletedAt),
+          and(eq(artworks.standing, 'draft'), lt(artworks.createdAt, sql`now() - interval '1 day'`)),
+        ),
         userId ? eq(artworks.userId, userId) : undefined,
         notExists(neededByOrder),
         notExists(neededByCheckout),
@@ -39,14 +43,23 @@ export async function purgeArtwork({ db, files }: Shop, userId?: string): Promis
     )
     .limit(10_000);
   if (unneeded.length === 0) return;
+  const ids = unneeded.map((row) => row.id);
+  // A design's original goes with the last of its versions.
+  const stillShared = await db
+    .selectDistinct({ key: artworks.originalKey })
+    .from(artworks)
+    .where(
+      and(
+        inArray(
+          artworks.designId,
+          unneeded.map((row) => row.designId),
+        ),
+        notInArray(artworks.id, ids),
+      ),
+    );
+  const originals = new Set(unneeded.map((row) => row.originalKey));
+  for (const { key } of stillShared) originals.delete(key);
   // Files go first: a row that outlives its files is found again, but files that outlive their row are not.
-  await files.remove(
-    unneeded.flatMap((row) => [row.originalKey, row.currentKey, row.previewKey, row.thumbKey]),
-  );
-  await db.delete(artworks).where(
-    inArray(
-      artworks.id,
-      unneeded.map((row) => row.id),
-    ),
-  );
+  await files.remove([...originals, ...unneeded.flatMap(ownKeys)]);
+  await db.delete(artworks).where(inArray(artworks.id, ids));
 }

@@ -1,5 +1,6 @@
 import { type Artwork, PAGE_SIZE, type Reply } from '@printshop/contract';
-import { and, desc, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { found } from '../../api-error';
 import type { Db } from '../../db/database';
 import { artworks } from '../../db/schema/artwork';
 import type { Shop } from '../../shop';
@@ -8,19 +9,16 @@ import { fileUrl } from '../files';
 
 export type ArtworkRow = typeof artworks.$inferSelect;
 
-export const inLibraryOf = (userId: string, ...more: SQL[]): SQL | undefined =>
+/** Drafts included. */
+export const ownedBy = (userId: string, ...more: (SQL | undefined)[]): SQL | undefined =>
   and(eq(artworks.userId, userId), isNull(artworks.deletedAt), ...more);
 
+export const isSaved = ne(artworks.standing, 'draft');
+
 export function toArtwork(signer: Signer, row: ArtworkRow): Artwork {
-  const { id, name, format, widthPx, heightPx, dpi, parentId } = row;
+  const { id, name, format, widthPx, heightPx, detailPx, dpi, page, pageCount, parentId, editOps } = row;
   return {
-    id,
-    name,
-    format,
-    widthPx,
-    heightPx,
-    dpi,
-    parentId,
+    ...{ id, name, format, widthPx, heightPx, detailPx, dpi, page, pageCount, parentId, editOps },
     originalUrl: fileUrl(signer, row.originalKey),
     currentUrl: fileUrl(signer, row.currentKey),
     previewUrl: fileUrl(signer, row.previewKey),
@@ -29,30 +27,58 @@ export function toArtwork(signer: Signer, row: ArtworkRow): Artwork {
   };
 }
 
-/** The customer's own pictures among `ids`, less deleted ones. */
+/** One of the customer's versions or drafts. */
+export async function readArtwork(db: Db, userId: string, id: string): Promise<ArtworkRow> {
+  const [row] = await db
+    .select()
+    .from(artworks)
+    .where(ownedBy(userId, eq(artworks.id, id)));
+  return found(row, 'artwork');
+}
+
+/** The customer's own saved versions among `ids`, less deleted ones. */
 export async function readArtworks(db: Db, userId: string, ids: string[]): Promise<Map<string, ArtworkRow>> {
   if (ids.length === 0) return new Map();
   const rows = await db
     .select()
     .from(artworks)
-    .where(inLibraryOf(userId, inArray(artworks.id, ids)));
+    .where(ownedBy(userId, isSaved, inArray(artworks.id, ids)));
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-export async function listArtwork(
+async function listWhere(
   { db, signer }: Shop,
-  userId: string,
+  where: SQL | undefined,
   page: number,
 ): Promise<Reply<'listArtwork'>> {
   const rows = await db
     .select()
     .from(artworks)
-    .where(inLibraryOf(userId))
-    .orderBy(desc(artworks.createdAt))
+    .where(where)
+    .orderBy(desc(artworks.createdAt), desc(artworks.id))
     .limit(PAGE_SIZE)
     .offset((page - 1) * PAGE_SIZE);
-  return {
-    items: rows.map((row) => toArtwork(signer, row)),
-    total: await db.$count(artworks, inLibraryOf(userId)),
-  };
+  return { items: rows.map((row) => toArtwork(signer, row)), total: await db.$count(artworks, where) };
+}
+
+export function listArtwork(
+  shop: Shop,
+  userId: string,
+  page: number,
+  search = '',
+): Promise<Reply<'listArtwork'>> {
+  const hasWords = (search.match(/\S+/g) ?? []).map(
+    (word) => sql`strpos(lower(${artworks.name}), lower(${word})) > 0`,
+  );
+  return listWhere(shop, ownedBy(userId, eq(artworks.standing, 'latest'), ...hasWords), page);
+}
+
+export async function listVersions(
+  shop: Shop,
+  userId: string,
+  id: string,
+  page: number,
+): Promise<Reply<'listArtwork'>> {
+  const { designId } = await readArtwork(shop.db, userId, id);
+  return listWhere(shop, ownedBy(userId, isSaved, eq(artworks.designId, designId)), page);
 }

@@ -1,43 +1,50 @@
-import { eq } from 'drizzle-orm';
 import { found } from '../../api-error';
-import { artworks } from '../../db/schema/artwork';
 import { type Handler, handle, OK } from '../../http/handle';
 import { defineJob } from '../../jobs/define-job';
 import { work } from '../../jobs/work';
-import type { Shop } from '../../shop';
+import { readSettings } from '../settings';
+import { deleteArtwork, renameDesign, saveDraft } from './change-design';
+import { choosePage, createVersion, listPages } from './create-version';
+import { preflight } from './preflight';
 import { purgeArtwork } from './purge-artwork';
-import { type ArtworkRow, inLibraryOf, listArtwork, readArtworks, toArtwork } from './read-artwork';
+import { listArtwork, listVersions, readArtwork, toArtwork } from './read-artwork';
 import { storeUpload } from './store-upload';
-
-async function change(
-  { db }: Shop,
-  userId: string,
-  id: string,
-  values: Partial<ArtworkRow>,
-): Promise<ArtworkRow> {
-  const [row] = await db
-    .update(artworks)
-    .set(values)
-    .where(inLibraryOf(userId, eq(artworks.id, id)))
-    .returning();
-  return found(row, 'artwork');
-}
 
 export const handlers: Handler[] = [
   handle('uploadArtwork', async (shop, { userId, files, input }) =>
     toArtwork(shop.signer, await storeUpload(shop, userId, files[0], input.uploadId)),
   ),
-  handle('listArtwork', (shop, { userId, input }) => listArtwork(shop, userId, input.page)),
-  handle('getArtwork', async ({ db, signer }, { userId, input: { id } }) =>
-    toArtwork(signer, found((await readArtworks(db, userId, [id])).get(id), 'artwork')),
+  handle('listArtwork', (shop, { userId, input }) => listArtwork(shop, userId, input.page, input.q)),
+  handle('getArtwork', async ({ db, signer }, { userId, input }) =>
+    toArtwork(signer, await readArtwork(db, userId, input.id)),
   ),
   handle('renameArtwork', async (shop, { userId, input: { id, name } }) =>
-    toArtwork(shop.signer, await change(shop, userId, id, { name })),
+    toArtwork(shop.signer, await renameDesign(shop, userId, id, name)),
   ),
   handle('deleteArtwork', async (shop, { userId, input }) => {
-    await change(shop, userId, input.id, { deletedAt: shop.clock.now(), uploadId: null });
-    await purgeArtwork(shop, userId);
+    await deleteArtwork(shop, userId, input.id, input.allVersions);
     return OK;
+  }),
+  handle('createArtworkVersion', async (shop, { userId, input }) =>
+    toArtwork(shop.signer, await createVersion(shop, userId, input)),
+  ),
+  handle('listArtworkVersions', (shop, { userId, input }) =>
+    listVersions(shop, userId, input.id, input.page),
+  ),
+  handle('createArtworkDraft', async (shop, { userId, input }) =>
+    toArtwork(shop.signer, await createVersion(shop, userId, input, true)),
+  ),
+  handle('saveArtworkDraft', async (shop, { userId, input }) =>
+    toArtwork(shop.signer, await saveDraft(shop, userId, input.id)),
+  ),
+  handle('listArtworkPages', (shop, { userId, input }) => listPages(shop, userId, input.id, input.page)),
+  handle('chooseArtworkPage', async (shop, { userId, input }) =>
+    toArtwork(shop.signer, await choosePage(shop, userId, input.id, input.number)),
+  ),
+  handle('preflightArtwork', async ({ db }, { userId, input: { id, widthIn, finishId } }) => {
+    const artwork = await readArtwork(db, userId, id);
+    const finish = (await readSettings(db)).transferProducts.find((product) => product.finishId === finishId);
+    return { findings: preflight(artwork, widthIn, found(finish, 'finish')) };
   }),
 ];
 

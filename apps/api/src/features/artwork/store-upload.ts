@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { extname, parse } from 'node:path';
+import { parse } from 'node:path';
 import { and, eq } from 'drizzle-orm';
 import { only } from '../../db/database';
 import { artworks } from '../../db/schema/artwork';
@@ -7,9 +7,7 @@ import type { ReceivedFile } from '../../http/handle';
 import type { Shop } from '../../shop';
 import { withScratch } from '../files';
 import type { ArtworkRow } from './read-artwork';
-
-const nameOf = (fileName: string): string =>
-  [...parse(fileName).name.replace(/[\p{Cc}\p{Cs}]/gu, '')].slice(0, 60).join('').trim() || 'Untitled';
+import { factsOf, ownKeys, storeFiles, tidyName } from './store-files';
 
 export async function storeUpload(
   shop: Shop,
@@ -29,31 +27,29 @@ export async function storeUpload(
   if (repeated) return repeated;
 
   return withScratch(shop, async (folder) => {
-    const { currentPath, previewPath, thumbPath, ...facts } = await pool.run('readUpload', [
-      file.path,
-      folder,
-    ]);
+    const picture = await pool.run('readUpload', [file.path, folder]);
     const id = randomUUID();
-    async function store(role: string, path: string, extension = extname(path)): Promise<string> {
-      const key = `${userId}/${id}-${role}${extension}`;
-      await files.put(key, path);
-      return key;
-    }
-    const [originalKey, currentKey, previewKey, thumbKey] = await Promise.all([
-      store('original', file.path, `.${facts.format}`),
-      currentPath && store('current', currentPath),
-      store('preview', previewPath),
-      store('thumb', thumbPath),
+    const originalKey = `${userId}/${id}-original.${picture.format}`;
+    const [stored] = await Promise.all([
+      storeFiles(shop, { id, userId, originalKey }, picture),
+      files.put(originalKey, file.path),
     ]);
-    const keys = { originalKey, currentKey: currentKey ?? originalKey, previewKey, thumbKey };
+    const name = tidyName(parse(file.name).name);
     const [row] = await db
       .insert(artworks)
-      .values({ id, userId, uploadId: uploadId || null, name: nameOf(file.name), ...facts, ...keys })
+      .values({
+        ...stored,
+        ...factsOf(picture),
+        designId: id,
+        standing: 'latest',
+        uploadId: uploadId || null,
+        name,
+      })
       .onConflictDoNothing()
       .returning();
     if (row) return row;
     // A retry of the same upload finished first.
-    await files.remove(Object.values(keys));
+    await files.remove([originalKey, ...ownKeys(stored)]);
     return only(await earlier());
   });
 }

@@ -1,5 +1,6 @@
 import type { LineProblem } from '@printshop/contract';
 import type { PrintPlan } from '../../db/sale';
+import { acceptedWarnings } from '../artwork';
 import type { SheetRow } from '../gang-sheets';
 import { filmOz, type TransferContext } from './price-transfer';
 import { flaggedLine, type PricedLine, pricedLine, type StoredLine } from './priced-line';
@@ -60,6 +61,10 @@ export function priceBuiltSheet(stored: StoredLine, context: BuiltSheetContext):
       finishId: product.finishId,
       print: planOf(sheet),
       artworkIds,
+      acceptedWarnings: sheet.pieces.flatMap((piece) => {
+        const artwork = context.artworks.get(piece.artworkId);
+        return artwork ? acceptedWarnings(artwork, piece.widthIn, product) : [];
+      }),
       leadDays: product.leadDays,
       weightOz: filmOz(size) * line.choice.quantity,
     },

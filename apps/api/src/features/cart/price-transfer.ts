@@ -10,7 +10,7 @@ import {
   unitPriceBySize,
 } from '@printshop/core';
 import type { PrintPlan } from '../../db/sale';
-import type { ArtworkRow } from '../artwork';
+import { type ArtworkRow, acceptedWarnings } from '../artwork';
 import type { Settings } from '../settings';
 import { flaggedLine, type PricedLine, pricedLine, type StoredLine } from './priced-line';
 
@@ -111,6 +111,7 @@ export function priceTransfer(line: StoredLine, context: TransferContext): Price
       finishId: product.finishId,
       print,
       artworkIds: [artwork.id],
+      acceptedWarnings: acceptedWarnings(artwork, piece.widthIn, product),
       leadDays: product.leadDays,
       weightOz: filmOz(print) * quantity,
     },

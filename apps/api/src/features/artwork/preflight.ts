@@ -1,0 +1,139 @@
+import type { EditOp, Finding, Finish, Region } from '@printshop/contract';
+import {
+  effectiveDpi,
+  formatSize,
+  MIN_SHARP_DPI,
+  MIN_WIDTH_IN,
+  roundIn,
+  sizeAtWidth,
+  widestSharpIn,
+} from '@printshop/core';
+import type { AcceptedWarning } from '../../db/sale';
+import type { ArtworkRow } from './read-artwork';
+
+const WHOLE: Region = { x: 0, y: 0, width: 1, height: 1 };
+/** Lines are measured to about a twentieth, so one drawn at exactly the limit passes. */
+const LINE_SLACK = 0.95;
+/** Margins are worth a mention when they are more than this share of what is paid for. */
+const MAX_EMPTY_SHARE = 0.1;
+const MAX_THICKEN_IN = 0.25;
+
+interface Job {
+  artwork: Pick<ArtworkRow, 'widthPx' | 'heightPx' | 'detailPx' | 'survey' | 'missingFonts'>;
+  widthIn: number;
+  minLineIn: number;
+}
+
+type Check = (job: Job) => Finding | false;
+
+const edit = (label: string, op: EditOp, widthIn: number): Finding['fix'] => ({
+  label,
+  editOps: [op],
+  widthIn,
+});
+
+const resolution: Check = ({ artwork: { detailPx }, widthIn }) => {
+  if (detailPx === null || effectiveDpi(detailPx, widthIn) >= MIN_SHARP_DPI) return false;
+  const sharpIn = widestSharpIn(detailPx);
+  return {
+    code: 'low_dpi',
+    title: `${effectiveDpi(detailPx, widthIn)} DPI at this size`,
+    message: `Under ${MIN_SHARP_DPI} DPI a print looks soft. This picture stays sharp up to ${sharpIn} in wide.`,
+    regions: [WHOLE],
+    fix: sharpIn >= MIN_WIDTH_IN ? { label: `Use ${sharpIn} in`, editOps: [], widthIn: sharpIn } : null,
+  };
+};
+
+const background: Check = ({ artwork: { survey }, widthIn }) =>
+  survey.background !== null && {
+    code: 'background',
+    ...(survey.background === 'solid'
+      ? { title: 'Solid background', message: 'It will print as a box of ink around the design.' }
+      : {
+          title: 'Fake transparency',
+          message: 'The checkerboard is part of the picture, so it will print.',
+        }),
+    regions: [WHOLE],
+    fix: edit('Remove background', { op: 'bgRemove' }, widthIn),
+  };
+
+const softness: Check = ({ artwork: { survey }, widthIn }) =>
+  survey.soft !== null && {
+    code: 'soft_transparency',
+    title: 'Soft transparency',
+    message: 'Glows, shadows and fades print as a white haze. Small solid dots keep the look.',
+    regions: [survey.soft],
+    fix: edit('Turn into dots', { op: 'halftone', atWidthIn: widthIn }, widthIn),
+  };
+
+const thinLines: Check = ({ artwork: { survey }, widthIn, minLineIn }) => {
+  const thin = survey.lines.filter(({ thickness }) => thickness * widthIn < LINE_SLACK * minLineIn);
+  if (thin.length === 0) return false;
+  const thinnestIn = widthIn * Math.min(...thin.map(({ thickness }) => thickness));
+  const byIn = Math.min(MAX_THICKEN_IN, minLineIn - thinnestIn);
+  return {
+    code: 'thin_lines',
+    title: `Lines under ${minLineIn} in`,
+    message: `The thinnest is ${Math.max(0.001, thinnestIn).toFixed(3)} in at this size, and may not stick. Thicken them, or print larger.`,
+    regions: thin.map(({ region }) => region),
+    fix: edit('Thicken lines', { op: 'thicken', byIn, atWidthIn: widthIn }, widthIn),
+  };
+};
+
+const specks: Check = ({ artwork: { survey }, widthIn }) => {
+  const regions = survey.specks
+    .filter(({ underWidthIn }) => widthIn < underWidthIn)
+    .map(({ region }) => region);
+  return (
+    regions.length > 0 && {
+      code: 'specks',
+      title: 'Stray specks',
+      message: 'Tiny dots print as dirt, or stay behind on the film.',
+      regions,
+      fix: edit('Drop specks', { op: 'despeckle', atWidthIn: widthIn }, widthIn),
+    }
+  );
+};
+
+const fonts: Check = ({ artwork: { missingFonts } }) =>
+  missingFonts.length > 0 && {
+    code: 'fonts',
+    title: 'Fonts were replaced',
+    message: `The file does not include ${missingFonts.join(' or ')}. Check the preview, or convert the text to outlines and upload it again.`,
+    regions: [WHOLE],
+    fix: null,
+  };
+
+const margins: Check = ({ artwork, widthIn }) => {
+  const { ink } = artwork.survey;
+  if (!ink || 1 - ink.width * ink.height <= MAX_EMPTY_SHARE) return false;
+  const inked = {
+    widthIn: roundIn(ink.width * widthIn),
+    heightIn: roundIn(ink.height * sizeAtWidth(artwork, widthIn).heightIn),
+  };
+  return {
+    code: 'margins',
+    title: 'Empty margins',
+    message: `The ink covers ${formatSize(inked)}. Trimming keeps it that size on ${Math.floor(100 * (1 - ink.width * ink.height))}% less film.`,
+    regions: [ink],
+    fix: edit('Trim', { op: 'trim' }, Math.max(MIN_WIDTH_IN, inked.widthIn)),
+  };
+};
+
+/** What would print badly at this width, worst first. It reads only the stored survey, so it takes no pixel work. */
+export const preflight = (
+  artwork: Job['artwork'],
+  widthIn: number,
+  { minLineIn }: Pick<Finish, 'minLineIn'>,
+): Finding[] =>
+  [background, resolution, fonts, softness, thinLines, specks, margins].flatMap(
+    (check) => check({ artwork, widthIn, minLineIn }) || [],
+  );
+
+/** Warnings never block, so ordering a picture as it is accepts them. */
+export const acceptedWarnings = (
+  artwork: ArtworkRow,
+  widthIn: number,
+  finish: Pick<Finish, 'minLineIn'>,
+): AcceptedWarning[] =>
+  preflight(artwork, widthIn, finish).map(({ code, title }) => ({ artworkId: artwork.id, code, title }));

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+export const MAX_EDIT_OPS = 20;
+export const MAX_MARKS = 100;
+
+export const hexColor = z.string().regex(/^#[0-9a-f]{6}$/i, 'Give a color as #RRGGBB.');
+const share = z.number().min(0).max(1);
+/** The printed width, which turns sizes in inches into pixels. Without it, the picture is taken at 300 DPI. */
+const atWidthIn = z.number().min(0.5).max(1000).optional();
+
+export const editOp = z.discriminatedUnion('op', [
+  z.object({
+    op: z.literal('bgRemove'),
+    marks: z
+      .array(z.object({ x: share, y: share, keep: z.boolean() }))
+      .max(MAX_MARKS)
+      .optional(),
+  }),
+  z.object({
+    op: z.literal('replace'),
+    from: hexColor,
+    to: z.union([hexColor, z.literal('transparent')], 'Give a color as #RRGGBB, or "transparent".'),
+    tol: z.number().min(0).max(100),
+    outsideOnly: z.boolean().optional(),
+  }),
+  z.object({ op: z.literal('fill'), color: hexColor }),
+  z.object({ op: z.literal('trim') }),
+  z.object({ op: z.literal('harden') }),
+  z.object({ op: z.literal('halftone'), atWidthIn }),
+  z.object({ op: z.literal('despeckle'), atWidthIn }),
+  z.object({ op: z.literal('thicken'), byIn: z.number().positive().max(0.25), atWidthIn }),
+]);
+export type EditOp = z.output<typeof editOp>;
+
+/** Part of a picture, in shares of its width and height. */
+export const region = z.object({ x: share, y: share, width: share, height: share });
+export type Region = z.output<typeof region>;
+
+export const finding = z.object({
+  code: z.enum(['low_dpi', 'background', 'soft_transparency', 'thin_lines', 'specks', 'fonts', 'margins']),
+  title: z.string(),
+  message: z.string(),
+  regions: z.array(region),
+  /** Edits that make a new version, a new width, or both. Null when only a better file helps. */
+  fix: z.object({ label: z.string(), editOps: z.array(editOp), widthIn: z.number() }).nullable(),
+});
+export type Finding = z.output<typeof finding>;

@@ -1,0 +1,155 @@
+import type { EditOp, Region } from '@printshop/contract';
+import { PRINT_DPI, type SizePx } from '@printshop/core';
+import { removeBackground } from './cutout';
+import { despeckle, fillBackground, halftone, harden, thicken } from './edits/clean-up';
+import { replaceColor } from './edits/replace-color';
+import { drawVector, openDrawing } from './formats/draw-vector';
+import { openPicture } from './open-picture';
+import { PictureError } from './picture-error';
+import { type Bounds, openRaster, type Raster, type Size, scaleSize, toRaster, toRegion } from './raster';
+import type { PrintSource } from './render-piece';
+import { findInkBounds } from './survey/find-ink-bounds';
+import {
+  drawForSurvey,
+  type PictureVersion,
+  readForSurvey,
+  writeCurrent,
+  writeLooks,
+  writeVectorVersion,
+} from './write-version';
+
+/** Every edit but a trim holds the whole picture in memory. */
+const MAX_EDIT_PIXELS = 64_000_000;
+/** Edits turn vector art into pixels: at least 15 in of them on the longer side, at 300 DPI. */
+const VECTOR_EDIT_PX = 4500;
+
+export interface EditedPicture extends PictureVersion {
+  /** The share of the parent's width that trimming left. */
+  keptWidth: number;
+}
+
+function inkBounds(picture: Raster): Bounds {
+  const bounds = findInkBounds(picture);
+  if (!bounds)
+    throw new PictureError('unreadable_file', 'That picture is empty, so trimming would leave nothing.');
+  return bounds;
+}
+
+const toExtract = ({ left, top, right, bottom }: Bounds) => ({
+  left,
+  top,
+  width: right - left,
+  height: bottom - top,
+});
+
+async function apply(picture: Raster, op: EditOp): Promise<Raster> {
+  const widthIn = ('atWidthIn' in op && op.atWidthIn) || picture.width / PRINT_DPI;
+  switch (op.op) {
+    case 'bgRemove':
+      return removeBackground(picture, { marks: op.marks });
+    case 'trim':
+      return toRaster(openRaster(picture).extract(toExtract(inkBounds(picture))));
+    case 'replace':
+      replaceColor(picture, op);
+      break;
+    case 'fill':
+      fillBackground(picture, op.color);
+      break;
+    case 'harden':
+      harden(picture);
+      break;
+    case 'halftone':
+      halftone(picture, widthIn);
+      break;
+    case 'despeckle':
+      despeckle(picture, widthIn);
+      break;
+    case 'thicken':
+      thicken(picture, (op.byIn * picture.width) / widthIn);
+  }
+  return picture;
+}
+
+/** Vector art stays vector art, seen through a smaller window. */
+async function trimVector(
+  path: string,
+  vector: NonNullable<PrintSource['vector']>,
+  size: Size,
+  folder: string,
+): Promise<EditedPicture> {
+  const drawing = await openDrawing(path, vector);
+  const drawn = await drawForSurvey(drawing, vector, size);
+  const [outer, ink] = [vector.region, toRegion(inkBounds(drawn), drawn)];
+  const region: Region = {
+    x: outer.x + ink.x * outer.width,
+    y: outer.y + ink.y * outer.height,
+    width: ink.width * outer.width,
+    height: ink.height * outer.height,
+  };
+  const trimmed = scaleSize({ width: size.width * ink.width, height: size.height * ink.height }, 1);
+  return {
+    ...(await writeVectorVersion(drawing, { ...vector, region }, trimmed, folder)),
+    keptWidth: ink.width,
+  };
+}
+
+/** Finds the ink on a reduced copy, and keeps one of that copy's pixels to spare on each side. */
+async function trimStreaming(path: string, size: Size, folder: string): Promise<EditedPicture> {
+  const reduced = await readForSurvey(path, size, true);
+  const { left, top, right, bottom } = inkBounds(reduced);
+  const [across, down] = [size.width / reduced.width, size.height / reduced.height];
+  const kept = toExtract({
+    left: Math.max(0, Math.floor((left - 1) * across)),
+    top: Math.max(0, Math.floor((top - 1) * down)),
+    right: Math.min(size.width, Math.ceil((right + 1) * across)),
+    bottom: Math.min(size.height, Math.ceil((bottom + 1) * down)),
+  });
+  const currentPath = await writeCurrent(openPicture(path).extract(kept), folder);
+  const looks = await writeLooks(await readForSurvey(currentPath, kept, true), folder);
+  return {
+    ...looks,
+    currentPath,
+    widthPx: kept.width,
+    heightPx: kept.height,
+    vector: null,
+    keptWidth: kept.width / size.width,
+  };
+}
+
+async function readPixels({ path, vector }: PrintSource, size: Size): Promise<Raster> {
+  if (!vector) return toRaster(openPicture(path));
+  const enlarged = scaleSize(size, Math.max(1, VECTOR_EDIT_PX / Math.max(size.width, size.height)));
+  return toRaster(await drawVector(await openDrawing(path, vector), vector.region, enlarged));
+}
+
+/** Applies edits in order at full resolution, and writes the new version's files into `folder`. */
+export async function editPicture(
+  source: PrintSource,
+  { widthPx, heightPx }: SizePx,
+  editOps: EditOp[],
+  folder: string,
+): Promise<EditedPicture> {
+  const size = { width: widthPx, height: heightPx };
+  const onlyTrims = editOps.every(({ op }) => op === 'trim');
+  if (onlyTrims && source.vector) return trimVector(source.path, source.vector, size, folder);
+  if (widthPx * heightPx > MAX_EDIT_PIXELS) {
+    if (onlyTrims) return trimStreaming(source.path, size, folder);
+    throw new PictureError(
+      'over_limit',
+      `A picture over ${MAX_EDIT_PIXELS / 1e6} megapixels can only be trimmed. Edit its designs one at a time.`,
+    );
+  }
+
+  let picture = await readPixels(source, size);
+  let keptWidth = 1;
+  for (const op of editOps) {
+    const { width } = picture;
+    picture = await apply(picture, op);
+    keptWidth *= picture.width / width;
+  }
+  const [currentPath, looks] = await Promise.all([
+    writeCurrent(openRaster(picture), folder),
+    writeLooks(picture, folder),
+  ]);
+  return { ...looks, currentPath, widthPx: picture.width, heightPx: picture.height, vector: null, keptWidth };
+}

@@ -1,0 +1,57 @@
+import type { Region } from '@printshop/contract';
+import sharp, { type Sharp } from 'sharp';
+import type { Raster, Rgb, Size } from './cutout/raster';
+
+export type { Raster, Size };
+
+/** In pixels. `right` and `bottom` are just past the last one. */
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Fainter than this, a pixel takes no ink. */
+export const INK_ALPHA = 8;
+export const SOLID_ALPHA = 255 - INK_ALPHA;
+export const WHOLE: Region = { x: 0, y: 0, width: 1, height: 1 };
+
+export async function toRaster(picture: Sharp): Promise<Raster> {
+  const { data, info } = await picture
+    .toColorspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
+export const openRaster = ({ data, width, height }: Raster): Sharp =>
+  sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
+
+export function alphaOf({ data }: Raster): Uint8Array {
+  const alpha = new Uint8Array(data.length / 4);
+  for (let at = 0; at < alpha.length; at++) alpha[at] = data[4 * at + 3]!;
+  return alpha;
+}
+
+export function toRgb(hex: string): Rgb {
+  const value = Number.parseInt(hex.slice(1), 16);
+  return [value >> 16, (value >> 8) & 255, value & 255];
+}
+
+export const toRegion = ({ left, top, right, bottom }: Bounds, { width, height }: Size): Region => ({
+  x: left / width,
+  y: top / height,
+  width: (right - left) / width,
+  height: (bottom - top) / height,
+});
+
+export const scaleSize = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.max(1, Math.round(width * scale)),
+  height: Math.max(1, Math.round(height * scale)),
+});
+
+/** The scale at which a picture has `pixels` pixels. */
+export const scaleToPixels = ({ width, height }: Size, pixels: number): number =>
+  Math.sqrt(pixels / (width * height));

@@ -1,0 +1,89 @@
+import type { Bounds, Size } from '../raster';
+
+/** Fainter pixels do not add to a line. */
+const LINE_ALPHA = 24;
+/** A stroke is a line once it runs this many times its own thickness, which a corner or a serif does not. */
+const MIN_ASPECT = 8;
+const MIN_LENGTH_SHARE = 0.01;
+const MIN_LENGTH_PX = 12;
+/** Thicker strokes than this share of the width pass at any size that is sold. */
+const MAX_THICKNESS_SHARE = 0.04;
+
+export interface Line extends Bounds {
+  thicknessPx: number;
+}
+
+/** A stroke followed from one scan to the next. `from` and `to` are its latest crossing. */
+interface Stroke {
+  from: number;
+  to: number;
+  firstCenter: number;
+  firstCover: number;
+  cover: number;
+  scans: number;
+}
+
+/** Follows short runs of ink from scan to scan. It sees lines within about 50° of square to the scan. */
+function follow(
+  alpha: Uint8Array,
+  [length, step]: [number, number],
+  [scanCount, scanStep]: [number, number],
+  width: number,
+  report: (from: number, to: number, firstScan: number, endScan: number, thicknessPx: number) => void,
+): void {
+  const minLength = Math.max(MIN_LENGTH_PX, MIN_LENGTH_SHARE * width);
+  let previous: Stroke[] = [];
+  for (let scan = 0; scan < scanCount; scan++) {
+    const current: Stroke[] = [];
+    const origin = scan * scanStep;
+    let next = 0;
+    for (let to = 0; to < length; to++) {
+      if (alpha[origin + to * step]! < LINE_ALPHA) continue;
+      const from = to;
+      let sum = 0;
+      for (; to < length && alpha[origin + to * step]! >= LINE_ALPHA; to++) sum += alpha[origin + to * step]!;
+      if (to - from > MAX_THICKNESS_SHARE * width) continue;
+      // Counting partial pixels measures a smoothed line to a fraction of a pixel. A wide faint one is not thin.
+      const cover = Math.max(sum / 255, to - from - 2);
+      const center = (from + to) / 2;
+      while (next < previous.length && previous[next]!.to < from) next++;
+      const stroke = previous[next];
+      if (
+        !stroke ||
+        stroke.from > to ||
+        Math.abs(cover - stroke.firstCover) > 0.75 + 0.3 * stroke.firstCover
+      ) {
+        current.push({ from, to, firstCenter: center, firstCover: cover, cover, scans: 1 });
+        continue;
+      }
+      next++;
+      stroke.from = from;
+      stroke.to = to;
+      stroke.cover += cover;
+      const scans = ++stroke.scans;
+      const drift = center - stroke.firstCenter;
+      const run = Math.hypot(scans, drift);
+      const thicknessPx = stroke.cover / run;
+      if (run < Math.max(minLength, MIN_ASPECT * thicknessPx)) current.push(stroke);
+      else if (Math.abs(drift) <= 1.2 * scans)
+        report(
+          Math.max(0, from - Math.max(0, drift)),
+          Math.min(length, to - Math.min(0, drift)),
+          scan + 1 - scans,
+          scan + 1,
+          thicknessPx,
+        );
+    }
+    previous = current;
+  }
+}
+
+/** Reports stretches of ink that have clear film on both sides. */
+export function findLines(alpha: Uint8Array, { width, height }: Size, report: (line: Line) => void): void {
+  follow(alpha, [width, 1], [height, width], width, (left, right, top, bottom, thicknessPx) =>
+    report({ left, top, right, bottom, thicknessPx }),
+  );
+  follow(alpha, [height, width], [width, 1], width, (top, bottom, left, right, thicknessPx) =>
+    report({ left, top, right, bottom, thicknessPx }),
+  );
+}

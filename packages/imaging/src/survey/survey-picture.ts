@@ -1,0 +1,108 @@
+import type { Region } from '@printshop/contract';
+import { describeBackground } from '../cutout';
+import { alphaOf, type Bounds, INK_ALPHA, type Raster, type Size, SOLID_ALPHA, toRegion } from '../raster';
+import { findInkBounds } from './find-ink-bounds';
+import { findLines, type Line } from './find-lines';
+import { findSpecks, type Speck } from './find-specks';
+
+/** Of lines and of specks, the worst in each cell of a grid this many cells each way is kept. */
+const GRID = 5;
+/** Farther than this from both solid ink and clear film, a partial pixel is not an edge's smoothed rim. */
+const RIM_PX = 2;
+/** Less soft ink than this share of all ink does not show. */
+const MIN_SOFT_SHARE = 0.003;
+
+/** What preflight needs to know of a picture. None of it depends on the ordered size, so it is worked out once. */
+export interface Survey {
+  background: 'solid' | 'checkerboard' | null;
+  /** Where the ink is, in a picture that has clear film. */
+  ink: Region | null;
+  soft: Region | null;
+  /** `thickness` is a share of the picture's width. */
+  lines: { region: Region; thickness: number }[];
+  specks: { region: Region; underWidthIn: number }[];
+}
+
+function findSoft(alpha: Uint8Array, { width, height }: Size): Bounds | undefined {
+  const isPartial = (at: number): boolean => alpha[at]! >= INK_ALPHA && alpha[at]! < SOLID_ALPHA;
+  const bounds = { left: width, top: height, right: 0, bottom: 0 };
+  let [inked, soft] = [0, 0];
+  for (let y = RIM_PX; y < height - RIM_PX; y += 2)
+    for (let x = RIM_PX; x < width - RIM_PX; x += 2) {
+      const at = y * width + x;
+      if (alpha[at]! >= INK_ALPHA) inked++;
+      const down = RIM_PX * width;
+      if (
+        !(
+          isPartial(at) &&
+          isPartial(at - RIM_PX) &&
+          isPartial(at + RIM_PX) &&
+          isPartial(at - down) &&
+          isPartial(at + down)
+        )
+      )
+        continue;
+      soft++;
+      bounds.left = Math.min(bounds.left, x);
+      bounds.right = Math.max(bounds.right, x + 1);
+      bounds.top = Math.min(bounds.top, y);
+      bounds.bottom = y + 1;
+    }
+  return soft > 4 && soft > MIN_SOFT_SHARE * inked ? bounds : undefined;
+}
+
+function worstByCell<Found extends Bounds>(
+  size: Size,
+  badness: (found: Found) => number,
+  search: (report: (found: Found) => void) => unknown,
+): Found[] {
+  const cells = new Map<number, Found>();
+  search((found) => {
+    const cell =
+      GRID * Math.floor((GRID * found.top) / size.height) + Math.floor((GRID * found.left) / size.width);
+    const worst = cells.get(cell);
+    if (!worst || badness(found) > badness(worst)) cells.set(cell, found);
+  });
+  return [...cells.values()];
+}
+
+function hasClearFilm({ data }: Raster): boolean {
+  for (let at = 3; at < data.length; at += 4) if (data[at]! < SOLID_ALPHA) return true;
+  return false;
+}
+
+/** `small` is the same picture at preview size. */
+export function surveyPicture(picture: Raster, small: Raster): Survey {
+  if (!hasClearFilm(picture)) {
+    const kind = describeBackground(small);
+    return {
+      background: kind === 'solid' || kind === 'checkerboard' ? kind : null,
+      ink: null,
+      soft: null,
+      lines: [],
+      specks: [],
+    };
+  }
+  const alpha = alphaOf(picture);
+  const [ink, soft] = [findInkBounds(picture), findSoft(alpha, picture)];
+  const lines = worstByCell<Line>(
+    picture,
+    (line) => -line.thicknessPx,
+    (report) => findLines(alpha, picture, report),
+  );
+  const specks = worstByCell<Speck>(
+    picture,
+    (speck) => speck.underWidthIn,
+    (report) => findSpecks(alpha, picture.width, report),
+  );
+  return {
+    background: null,
+    ink: ink ? toRegion(ink, picture) : null,
+    soft: soft ? toRegion(soft, picture) : null,
+    lines: lines.map((line) => ({
+      region: toRegion(line, picture),
+      thickness: line.thicknessPx / picture.width,
+    })),
+    specks: specks.map((speck) => ({ region: toRegion(speck, picture), underWidthIn: speck.underWidthIn })),
+  };
+}

@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+import type { Sharp } from 'sharp';
+import { drawVector, type VectorView } from './formats/draw-vector';
+import type { Drawing } from './formats/drawing';
+import { openPicture } from './open-picture';
+import { openRaster, type Raster, type Size, scaleSize, scaleToPixels, toRaster } from './raster';
+import { type Survey, surveyPicture } from './survey/survey-picture';
+
+const PREVIEW_PX = 1200;
+const THUMB_PX = 360;
+/** A picture is surveyed whole up to this size, and reduced to it beyond. */
+const SURVEY_PIXELS = 16_000_000;
+/** Small vector art is surveyed at this many pixels or more, since it will be printed larger. */
+const MIN_VECTOR_SURVEY_PIXELS = 4_000_000;
+/** zlib's cheapest level that still finds repeats. */
+const QUICK_PNG = { compressionLevel: 2 };
+
+/** The files and facts of one version. Paths are in the caller's scratch folder. */
+export interface PictureVersion {
+  widthPx: number;
+  heightPx: number;
+  /** Null when the original is already an upright, 8-bit sRGB raster. */
+  currentPath: string | null;
+  previewPath: string;
+  thumbPath: string;
+  survey: Survey;
+  vector: VectorView | null;
+}
+
+export type Looks = Pick<PictureVersion, 'previewPath' | 'thumbPath' | 'survey'>;
+
+const within = (px: number) => ({ width: px, height: px, fit: 'inside', withoutEnlargement: true }) as const;
+
+/** Writes the preview and thumbnail, and surveys the picture for preflight. */
+export async function writeLooks(picture: Raster, folder: string): Promise<Looks> {
+  const [previewPath, thumbPath] = [join(folder, 'preview.webp'), join(folder, 'thumb.webp')];
+  const small = await toRaster(openRaster(picture).resize(within(PREVIEW_PX)));
+  await Promise.all([
+    openRaster(small).webp({ quality: 90, effort: 0 }).toFile(previewPath),
+    openRaster(small)
+      .resize(within(THUMB_PX))
+      .webp({ quality: 75, alphaQuality: 80, effort: 2 })
+      .toFile(thumbPath),
+  ]);
+  return { previewPath, thumbPath, survey: surveyPicture(picture, small) };
+}
+
+/** Streams a file of any size down to one that can be surveyed. Without transparency there are no lines or specks to find. */
+export function readForSurvey(path: string, size: Size, hasAlpha: boolean): Promise<Raster> {
+  const { width, height } = scaleSize(size, Math.min(1, scaleToPixels(size, SURVEY_PIXELS)));
+  return toRaster(openPicture(path).resize(hasAlpha ? { width, height, fit: 'fill' } : within(PREVIEW_PX)));
+}
+
+export async function drawForSurvey(drawing: Drawing, { region }: VectorView, size: Size): Promise<Raster> {
+  const pixels = Math.min(SURVEY_PIXELS, Math.max(MIN_VECTOR_SURVEY_PIXELS, size.width * size.height));
+  return toRaster(await drawVector(drawing, region, scaleSize(size, scaleToPixels(size, pixels))));
+}
+
+export async function writeCurrent(picture: Sharp, folder: string): Promise<string> {
+  const path = join(folder, 'current.png');
+  await picture.png(QUICK_PNG).toFile(path);
+  return path;
+}
+
+export async function writeVectorVersion(
+  drawing: Drawing,
+  vector: VectorView,
+  size: Size,
+  folder: string,
+): Promise<PictureVersion> {
+  const currentPath = await writeCurrent(await drawVector(drawing, vector.region, size), folder);
+  const looks = await writeLooks(await drawForSurvey(drawing, vector, size), folder);
+  return { widthPx: size.width, heightPx: size.height, currentPath, vector, ...looks };
+}
