@@ -8,14 +8,24 @@ CREATE TABLE "artworks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"upload_id" text,
+	"design_id" uuid NOT NULL,
 	"parent_id" uuid,
+	"standing" text NOT NULL,
+	"edit_ops" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"name" text NOT NULL,
 	"format" text NOT NULL,
+	"page" integer DEFAULT 1 NOT NULL,
+	"page_count" integer DEFAULT 1 NOT NULL,
 	"width_px" integer NOT NULL,
 	"height_px" integer NOT NULL,
+	"detail_px" integer,
 	"dpi" integer,
+	"vector" jsonb,
+	"survey" jsonb NOT NULL,
+	"missing_fonts" text[] DEFAULT '{}' NOT NULL,
 	"original_key" text NOT NULL,
 	"current_key" text NOT NULL,
+	"print_key" text NOT NULL,
 	"preview_key" text NOT NULL,
 	"thumb_key" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -396,7 +406,9 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_card_refund_id_card_refunds_id_fk"
 ALTER TABLE "labels" ADD CONSTRAINT "labels_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "artworks_user_id_created_at_index" ON "artworks" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "artworks_library" ON "artworks" USING btree ("user_id","created_at","id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "artworks_one_latest" ON "artworks" USING btree ("design_id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "artworks_design_id_index" ON "artworks" USING btree ("design_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_checkout" ON "checkouts" USING btree ("user_id") WHERE "checkouts"."status" = 'open';--> statement-breakpoint

@@ -18,7 +18,17 @@ export const isSaved = ne(artworks.standing, 'draft');
 export function toArtwork(signer: Signer, row: ArtworkRow): Artwork {
   const { id, name, format, widthPx, heightPx, detailPx, dpi, page, pageCount, parentId, editOps } = row;
   return {
-    ...{ id, name, format, widthPx, heightPx, detailPx, dpi, page, pageCount, parentId, editOps },
+    id,
+    name,
+    format,
+    widthPx,
+    heightPx,
+    detailPx,
+    dpi,
+    page,
+    pageCount,
+    parentId,
+    editOps,
     originalUrl: fileUrl(signer, row.originalKey),
     currentUrl: fileUrl(signer, row.currentKey),
     previewUrl: fileUrl(signer, row.previewKey),
