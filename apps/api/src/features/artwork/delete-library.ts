@@ -1,8 +1,8 @@
 import type { Db } from '../../db/database';
 import { artworks } from '../../db/schema/artwork';
-import { inLibraryOf } from './read-artwork';
+import { ownedBy } from './read-artwork';
 
 /** Marks every picture as deleted, for `purgeArtwork` to remove. */
 export async function deleteLibrary(tx: Db, userId: string, deletedAt: Date): Promise<void> {
-  await tx.update(artworks).set({ deletedAt, uploadId: null }).where(inLibraryOf(userId));
+  await tx.update(artworks).set({ deletedAt, uploadId: null }).where(ownedBy(userId));
 }
