@@ -45,13 +45,34 @@ CREATE TABLE "carts" (
 	"version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "catalog_steps" (
+	"id" serial PRIMARY KEY NOT NULL,
+	"change_id" uuid NOT NULL,
+	"committed" boolean DEFAULT false NOT NULL,
+	"json" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text DEFAULT 'own' NOT NULL,
 	"kind" text NOT NULL,
 	"brand" text NOT NULL,
 	"style_number" text NOT NULL,
 	"style" text NOT NULL,
-	"name" text NOT NULL
+	"name" text NOT NULL,
+	"file_name" text,
+	"description" text DEFAULT '' NOT NULL,
+	"colors" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"images" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"digest" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"offers" text,
+	"revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "variants" (
@@ -60,7 +81,10 @@ CREATE TABLE "variants" (
 	"color" text NOT NULL,
 	"size" text NOT NULL,
 	"price_cents" integer NOT NULL,
+	"file_price_cents" integer,
 	"stock" integer,
+	"file_stock" integer,
+	"stock_edited" boolean DEFAULT false NOT NULL,
 	"held" integer DEFAULT 0 NOT NULL,
 	"at_supplier" boolean DEFAULT false NOT NULL,
 	"weight_oz" real NOT NULL,
@@ -410,6 +434,7 @@ CREATE INDEX "artworks_library" ON "artworks" USING btree ("user_id","created_at
 CREATE UNIQUE INDEX "artworks_one_latest" ON "artworks" USING btree ("design_id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "artworks_design_id_index" ON "artworks" USING btree ("design_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "products_revision_id_index" ON "products" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_checkout" ON "checkouts" USING btree ("user_id") WHERE "checkouts"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { handlers, workers } from './features/all';
+import { currentIndex } from './features/catalog';
 import { createServer } from './http/create-server';
 import { SetUpError } from './set-up-error';
 import type { Shop } from './shop';
@@ -22,8 +23,13 @@ export async function runShop(shop: Shop): Promise<RunningShop> {
     });
   config.PORT = (server.server.address() as AddressInfo).port;
   await shop.jobs.work(shop, workers);
+  // Loads behind the start, which does not wait for it.
+  const indexing = currentIndex(shop.db).catch((err) =>
+    shop.log.error({ err }, 'The search index did not load'),
+  );
   return {
     async stop() {
+      await indexing;
       await server.close();
       await shop.close();
     },

@@ -30,6 +30,8 @@ export const pricedLine = lineChoice.extend({
   title: z.string(),
   detail: z.string(),
   thumbUrl: z.string().nullable(),
+  /** A blank's catalog product. */
+  productId: id.optional(),
   heightIn: z.number().nullable(),
   unitPriceCents: cents,
   totalCents: cents,

@@ -2,6 +2,7 @@ export * from './account';
 export * from './addresses';
 export * from './artwork';
 export * from './cart';
+export * from './catalog';
 export * from './checkout';
 export * from './credit';
 export * from './errors';

@@ -4,6 +4,7 @@ import { addressRoutes } from './addresses';
 import { arrangeRoutes } from './arrange';
 import { artworkRoutes } from './artwork';
 import { cartRoutes } from './cart';
+import { catalogRoutes } from './catalog';
 import { checkoutRoutes } from './checkout';
 import { creditRoutes } from './credit';
 import { gangSheetRoutes } from './gang-sheets';
@@ -25,6 +26,7 @@ export const routes = {
   ...arrangeRoutes,
   ...artworkRoutes,
   ...cartRoutes,
+  ...catalogRoutes,
   ...checkoutRoutes,
   ...creditRoutes,
   ...gangSheetRoutes,

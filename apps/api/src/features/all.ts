@@ -5,6 +5,7 @@ import * as account from './account/routes';
 import * as artwork from './artwork/routes';
 import * as cancellation from './cancellation/routes';
 import * as cart from './cart/routes';
+import * as catalog from './catalog/routes';
 import * as checkout from './checkout/routes';
 import * as credit from './credit/routes';
 import * as files from './files/routes';
@@ -27,6 +28,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   artwork,
   cancellation,
   cart,
+  catalog,
   checkout,
   credit,
   files,

@@ -1,5 +1,5 @@
 import type { LineProblem } from '@printshop/contract';
-import type { SoldVariant } from '../catalog';
+import { describeProduct, pictureOf, type SoldVariant, swatchOf } from '../catalog';
 import type { Settings } from '../settings';
 import { flaggedLine, type PricedLine, pricedLine, type StoredLine } from './priced-line';
 
@@ -10,12 +10,17 @@ export interface BlankContext {
   units: Map<string, number>;
 }
 
-function problemsOf({ variant }: SoldVariant, units: number): LineProblem[] {
-  if (variant.discontinued)
+function problemsOf({ variant, product }: SoldVariant, units: number): LineProblem[] {
+  if (variant.discontinued || product.hidden)
     return [{ code: 'discontinued', message: 'This item is discontinued. Choose another.' }];
   if (variant.stock === null || units <= variant.stock) return [];
   const left = variant.stock === 0 ? 'out of stock' : `down to ${variant.stock} in stock`;
-  return [{ code: 'short_stock', message: `${variant.color}, ${variant.size} is ${left}.` }];
+  return [
+    {
+      code: 'short_stock',
+      message: `${[variant.color, variant.size].filter(Boolean).join(', ')} is ${left}.`,
+    },
+  ];
 }
 
 export function priceBlank(line: StoredLine, { settings, variants, units }: BlankContext): PricedLine {
@@ -30,10 +35,12 @@ export function priceBlank(line: StoredLine, { settings, variants, units }: Blan
     line,
     {
       title: `${product.brand} ${product.name}`,
-      detail: `${variant.color} · ${variant.size}`,
+      detail: [variant.color, variant.size].filter(Boolean).join(' · '),
+      productId: product.id,
       unitPriceCents: variant.priceCents,
     },
     {
+      thumb: pictureOf(describeProduct(product).shape, swatchOf(product, variant.color)),
       leadDays: variant.atSupplier ? settings.supplierLeadDays : 0,
       weightOz: variant.weightOz * line.choice.quantity,
       isClothing: product.kind === 'apparel',

@@ -11,7 +11,7 @@ export interface PricedLine extends SaleLine {
 }
 
 type Description = Pick<SaleLine['shown'], 'title' | 'detail' | 'unitPriceCents'> &
-  Partial<Pick<SaleLine['shown'], 'widthIn' | 'heightIn' | 'gangSize'>>;
+  Partial<Pick<SaleLine['shown'], 'widthIn' | 'heightIn' | 'gangSize' | 'productId'>>;
 
 export function pricedLine(
   { id, choice }: StoredLine,

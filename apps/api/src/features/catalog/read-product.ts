@@ -1,0 +1,70 @@
+import type { CatalogProduct, CatalogVariant, Swatch } from '@printshop/contract';
+import { compareSizes } from '@printshop/core/blanks';
+import { and, eq, sql } from 'drizzle-orm';
+import { found } from '../../api-error';
+import type { Db } from '../../db/database';
+import { products } from '../../db/schema/catalog';
+import { describeProduct, pictureOf, swatchesOf } from './describe-product';
+
+type PackedVariant = [
+  sku: string,
+  color: string,
+  size: string,
+  priceCents: number,
+  stock: number | null,
+  atSupplier: boolean,
+];
+
+function prepare(db: Db) {
+  const { id, kind, brand, styleNumber, style, name, description, colors, images } = products;
+  const packed = sql<PackedVariant[] | null>`(
+    select json_agg(json_build_array(sku, color, size, price_cents, stock - least(stock, held), at_supplier))
+    from variants where product_id = "products"."id" and not discontinued)`;
+  return db
+    .select({ id, kind, brand, styleNumber, style, name, description, colors, images, packed })
+    .from(products)
+    .where(and(eq(id, sql.placeholder('id')), eq(products.hidden, false)))
+    .prepare('read_product');
+}
+
+const statements = new WeakMap<Db, ReturnType<typeof prepare>>();
+
+/** By color as the swatches run, then by size. */
+export function sortVariants<Variant extends CatalogVariant>(
+  variants: Variant[],
+  swatches: Swatch[],
+): Variant[] {
+  const placesOf = (names: string[]): Map<string, number> => new Map(names.map((name, at) => [name, at]));
+  const colors = placesOf(swatches.map(({ name }) => name));
+  const sizes = placesOf([...new Set(variants.map(({ size }) => size))].sort(compareSizes));
+  const place = ({ color, size }: Variant): number =>
+    (colors.get(color) ?? 0) * sizes.size + (sizes.get(size) ?? 0);
+  return variants.sort((a, b) => place(a) - place(b));
+}
+
+/** Always from the database, so that stock is as of now. */
+export async function readProduct(db: Db, id: string): Promise<CatalogProduct> {
+  const statement = statements.get(db) ?? prepare(db);
+  statements.set(db, statement);
+  const product = found((await statement.execute({ id }))[0], 'product');
+  const variants = (product.packed ?? []).map(([sku, color, size, priceCents, stock, atSupplier]) => ({
+    sku,
+    color,
+    size,
+    priceCents,
+    stock,
+    atSupplier,
+  }));
+  const basics = describeProduct(product);
+  const swatches = swatchesOf(product, new Set(variants.map(({ color }) => color)));
+  const pictures = swatches.slice(0, 1).map((first) => first.photoUrl ?? pictureOf(basics.shape, first));
+  return {
+    ...basics,
+    description: product.description,
+    colors: swatches.map(({ name }) => name),
+    swatches,
+    images: product.images.length > 0 ? product.images : pictures,
+    discontinued: variants.length === 0,
+    variants: sortVariants(variants, swatches),
+  };
+}

@@ -1,0 +1,148 @@
+import { FACETS, type FacetName, type Reply, type Swatch } from '@printshop/contract';
+import { COLOR_FAMILIES, compareSizes } from '@printshop/core/blanks';
+import type { products } from '../../../db/schema/catalog';
+import { describeProduct, swatchesOf } from '../describe-product';
+import { buildTextIndex, type TextIndex, WEIGHT } from './text-index';
+import { styleNumberAliases, wordsOf } from './words';
+
+export type IndexedRow = Omit<
+  typeof products.$inferSelect,
+  'source' | 'fileName' | 'digest' | 'hidden' | 'revision'
+>;
+
+/** Numbers the values of a facet, whatever their letter case. A number never changes its meaning. */
+export class Numbering {
+  readonly values: string[] = [];
+  private readonly numbers = new Map<string, number>();
+
+  find(value: string): number | undefined {
+    return this.numbers.get(value) ?? this.numbers.get(value.toLowerCase());
+  }
+
+  add(value: string): number {
+    const number = this.find(value) ?? this.values.push(value) - 1;
+    this.numbers.set(value, number).set(value.toLowerCase(), number);
+    return number;
+  }
+}
+
+export type Numberings = Record<FacetName, Numbering>;
+
+export const perFacet = <Value>(make: (facet: FacetName) => Value): Record<FacetName, Value> =>
+  Object.fromEntries(FACETS.map((facet) => [facet, make(facet)])) as Record<FacetName, Value>;
+
+export interface Entry {
+  basics: ReturnType<typeof describeProduct>;
+  brand: number;
+  style: number;
+  swatches: Swatch[];
+  /** For each swatch in turn: its color, its family, its count of variants, then each one's size and price. */
+  offers: Int32Array;
+  priceFromCents: number;
+  sortName: string;
+  words: string[];
+  weights: Uint8Array;
+}
+
+function weighWords(row: IndexedRow, swatches: Swatch[]): Pick<Entry, 'words' | 'weights'> {
+  const fields: [string[], number][] = [
+    [wordsOf(row.description), WEIGHT.description],
+    [wordsOf(swatches.map(({ name }) => name).join(' ')), WEIGHT.color],
+    [wordsOf(row.name), WEIGHT.name],
+    [[...wordsOf(row.brand), wordsOf(row.brand).join('')], WEIGHT.brand],
+    [wordsOf(row.style), WEIGHT.style],
+    [styleNumberAliases(row.brand, row.styleNumber), WEIGHT.alias],
+    [wordsOf(row.styleNumber), WEIGHT.styleNumber],
+  ];
+  const weights = new Map<string, number>();
+  for (const [words, weight] of fields) for (const word of words) weights.set(word, weight);
+  return { words: [...weights.keys()], weights: Uint8Array.from(weights.values()) };
+}
+
+export function toEntry(row: IndexedRow, numberings: Numberings): Entry {
+  const byColor = new Map<string, number[]>();
+  let priceFromCents = Number.POSITIVE_INFINITY;
+  for (const offer of row.offers?.split('\n') ?? []) {
+    const [color = '', size = '', price] = offer.split('\t');
+    if (!byColor.has(color)) byColor.set(color, []);
+    byColor.get(color)?.push(numberings.size.find(size) ?? numberings.size.add(size), Number(price));
+    priceFromCents = Math.min(priceFromCents, Number(price));
+  }
+  const swatches = swatchesOf(row, new Set(byColor.keys()));
+  const offers: number[] = [];
+  for (const { name, family } of swatches) {
+    const pairs = byColor.get(name) ?? [];
+    offers.push(numberings.color.add(name), numberings.colorFamily.add(family), pairs.length / 2);
+    for (const value of pairs) offers.push(value);
+  }
+  return {
+    basics: describeProduct(row),
+    brand: numberings.brand.add(row.brand),
+    style: numberings.style.add(row.style),
+    swatches,
+    offers: Int32Array.from(offers),
+    priceFromCents,
+    sortName: `${row.name.toLowerCase()}\t${row.id}`,
+    ...weighWords(row, swatches),
+  };
+}
+
+/** Holds no stock, so sales never make it stale. */
+export interface SearchIndex {
+  /** Those with the most variants first, which is how a supplier's staples stand out. */
+  entries: Entry[];
+  /** Each entry's place in the order of names. */
+  nameRanks: Int32Array;
+  text: TextIndex;
+  numberings: Numberings;
+  /** Each facet's numbers, in the order that people expect its values. */
+  facetOrders: Record<FacetName, number[]>;
+  summary: Reply<'getCatalogSummary'>['items'];
+}
+
+const byName = new Intl.Collator('en-US').compare;
+const familyRank = (name: string): number => COLOR_FAMILIES.findIndex(({ family }) => family === name);
+const COMPARE: Record<FacetName, (a: string, b: string) => number> = {
+  brand: byName,
+  style: byName,
+  color: byName,
+  colorFamily: (a, b) => familyRank(a) - familyRank(b),
+  size: compareSizes,
+};
+const MAIN_STYLES = 12;
+
+function summarize(entries: Entry[]): SearchIndex['summary'] {
+  return (['apparel', 'hardGood'] as const).flatMap((kind) => {
+    const ofKind = entries.filter(({ basics }) => basics.kind === kind);
+    const styles = new Map<number, SearchIndex['summary'][number]['styles'][number]>();
+    for (const { style, basics } of ofKind) {
+      const seen = styles.get(style) ?? { style: basics.style, shape: basics.shape, count: 0 };
+      styles.set(style, { ...seen, count: seen.count + 1 });
+    }
+    const priceFromCents = ofKind.reduce(
+      (lowest, entry) => Math.min(lowest, entry.priceFromCents),
+      Number.POSITIVE_INFINITY,
+    );
+    const main = [...styles.values()].sort((a, b) => b.count - a.count).slice(0, MAIN_STYLES);
+    return ofKind.length > 0 ? { kind, count: ofKind.length, priceFromCents, styles: main } : [];
+  });
+}
+
+export function buildSearchIndex(unsorted: Iterable<Entry>, numberings: Numberings): SearchIndex {
+  const named = [...unsorted]
+    .sort((a, b) => (a.sortName < b.sortName ? -1 : 1))
+    .map((entry, rank) => ({ entry, rank }));
+  named.sort((a, b) => b.entry.offers.length - a.entry.offers.length);
+  const entries = named.map(({ entry }) => entry);
+  return {
+    entries,
+    nameRanks: Int32Array.from(named, ({ rank }) => rank),
+    text: buildTextIndex(entries),
+    numberings,
+    facetOrders: perFacet((facet) => {
+      const { values } = numberings[facet];
+      return [...values.keys()].sort((a, b) => COMPARE[facet](values[a] ?? '', values[b] ?? ''));
+    }),
+    summary: summarize(entries),
+  };
+}

@@ -1,0 +1,3 @@
+export { COLOR_FAMILIES, type ColorFamily, type ColorLook, describeColor } from './colors';
+export { defaultWeightOz, kindOfShape, type ProductKind, SHAPES, type Shape, shapeOf } from './shapes';
+export { compareSizes, ONE_SIZE, tidySize } from './sizes';
