@@ -374,7 +374,10 @@ CREATE TABLE "staff" (
 	"password_hash" text NOT NULL,
 	"name" text NOT NULL,
 	"role" text NOT NULL,
+	"totp_secret" text,
+	"totp_step" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"removed_at" timestamp with time zone,
 	CONSTRAINT "staff_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { ListChecks, MessageSquareWarning } from 'lucide-react';
+import { IdCard, KeyRound, ListChecks, MessageSquareWarning } from 'lucide-react';
 import { lazy } from 'react';
 import type { Page } from './page';
 
@@ -13,5 +13,16 @@ export const pages: Page[] = [
     path: '/problems',
     component: lazy(() => import('./problems/ProblemsPage')),
     menu: { group: 'Floor', label: 'Problem reports', icon: MessageSquareWarning },
+  },
+  {
+    path: '/logins',
+    component: lazy(() => import('./logins/StaffPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Staff', icon: IdCard },
+  },
+  {
+    path: '/my-login',
+    component: lazy(() => import('./logins/MyLoginPage')),
+    menu: { group: 'Business', label: 'My login', icon: KeyRound },
   },
 ];

@@ -4,6 +4,7 @@ import { z } from 'zod';
 export const ERROR_STATUS = {
   invalid_input: 400,
   wrong_credentials: 401,
+  second_factor_needed: 401,
   unauthenticated: 401,
   forbidden: 403,
   not_found: 404,

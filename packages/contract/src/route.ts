@@ -17,6 +17,8 @@ export interface Route {
   upload?: { maxFiles: number; maxBytes: number };
   /** Raises the limit on a JSON body above 1 MB. */
   maxBodyBytes?: number;
+  /** For costly routes: the most calls a minute from one account, or from one IP address if public. */
+  perMinute?: number;
   /** Clients refetch a query when an action `changes` something that it `reads`. */
   reads?: readonly string[];
   changes?: readonly string[];

@@ -20,6 +20,18 @@ program
   .description('run a real shop')
   .action(async () => (await import('./serve')).serve());
 
+program
+  .command('worker')
+  .description('work the job queue, beside serve processes on the same PostgreSQL and file store')
+  .option('--demo', 'work for a demo shop')
+  .action(async (options) => (await import('./worker')).worker(options));
+
+program
+  .command('restore <file>')
+  .description('load a backup into a shop that is not running')
+  .option('--replace', 'overwrite the shop that is there')
+  .action(async (file, options) => (await import('./restore')).restore(file, options));
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetUpError || error instanceof ApiError ? error.message : error);
   process.exit(1);

@@ -64,7 +64,12 @@ function run(request: EmbeddedRequest): Promise<unknown> {
 parentPort?.on('message', async (request: EmbeddedRequest) => {
   const reply: EmbeddedReply = await run(request).then(
     (value) => ({ value }),
-    ({ message, code, constraint }) => ({ error: { message, code, constraint } }),
+    ({ message, code, constraint, severity }) => {
+      // A server would end the connection or the process here. Throwing ends this thread.
+      if (severity === 'FATAL' || severity === 'PANIC' || /^Aborted|exit\(/.test(message))
+        throw new Error(message);
+      return { error: { message, code, constraint } };
+    },
   );
   parentPort?.postMessage(reply);
 });

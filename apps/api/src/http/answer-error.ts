@@ -1,9 +1,13 @@
 import { ERROR_STATUS, type ErrorBody } from '@printshop/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error';
+import { isOutage } from './is-outage';
 
 function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
-  if (error instanceof ApiError) return error.body;
+  if (error instanceof ApiError) {
+    if (error.cause) request.log.warn({ err: error.cause }, error.message);
+    return error.body;
+  }
   if (error.statusCode === 413) return { code: 'too_large', message: 'That request is too large.' };
   // Fastify's own refusals: broken JSON, an unknown content type, a bad URL.
   if (
@@ -13,6 +17,8 @@ function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
   )
     return { code: 'invalid_input', message: `The request could not be read: ${error.message}` };
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (isOutage(error))
+    return { code: 'unavailable', message: 'The shop is briefly unavailable. Try again in a moment.' };
   return { code: 'internal', message: 'Something went wrong on our side. Try again.' };
 }
 

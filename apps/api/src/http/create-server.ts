@@ -6,8 +6,10 @@ import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { Shop } from '../shop';
 import { answerError } from './answer-error';
 import type { Handler } from './handle';
+import { limitFloods } from './limit-floods';
 import { registerRoute } from './register-route';
 import { servePages } from './serve-pages';
+import { requestId, watchRequests } from './watch-requests';
 
 export async function createServer(shop: Shop, handlers: Handler[]): Promise<FastifyInstance> {
   const unhandled = Object.keys(routes).filter((name) => !handlers.some((handler) => handler.name === name));
@@ -21,7 +23,15 @@ export async function createServer(shop: Shop, handlers: Handler[]): Promise<Fas
     // Query strings carry signatures, so requests are never logged whole.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: answerError,
+    genReqId: requestId,
+    trustProxy: shop.config.TRUST_PROXY,
+    // Long enough for 50 MB over a poor connection.
+    requestTimeout: 15 * 60_000,
+    // While shutting down, a request on a connection that is still open is answered, not refused.
+    return503OnClosing: false,
   });
+  await watchRequests(server, shop);
+  if (shop.config.RATE_LIMITS === 'on') await limitFloods(server);
   server.setErrorHandler(answerError);
   // Many clients send a JSON content type with no body on DELETE, and on POSTs that take no input.
   const parseJson = server.getDefaultJsonParser('error', 'error');

@@ -2,6 +2,7 @@ import { API_PREFIX, type Route, routes } from '@printshop/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error';
 import { withScratch } from '../features/files';
+import { countAttempt } from '../features/rate-limits';
 import { identifyCaller } from '../features/sessions';
 import type { Shop } from '../shop';
 import type { Caller, Handler } from './handle';
@@ -12,6 +13,8 @@ const ADMITTED: Record<Exclude<Route['access'], 'public'>, Caller['role'][]> = {
   operator: ['operator', 'owner'],
   owner: ['owner'],
 };
+
+const UPLOADS_PER_MINUTE = 600;
 
 function parseInput(route: Route, request: FastifyRequest, sent: unknown): unknown {
   if (sent != null && (typeof sent !== 'object' || Array.isArray(sent)))
@@ -30,6 +33,8 @@ function parseInput(route: Route, request: FastifyRequest, sent: unknown): unkno
 export function registerRoute(server: FastifyInstance, shop: Shop, { name, run }: Handler): void {
   const route: Route = routes[name];
   if (route.demoOnly && shop.config.kind !== 'demo') return;
+  const perMinute = route.perMinute ?? (route.upload && UPLOADS_PER_MINUTE);
+  const limit = perMinute ? { name, max: perMinute, perMinutes: 1 } : undefined;
   const identities = new WeakMap<FastifyRequest, object>();
 
   server.route({
@@ -38,10 +43,11 @@ export function registerRoute(server: FastifyInstance, shop: Shop, { name, run }
     bodyLimit: route.maxBodyBytes,
     // Runs before the body is read.
     async onRequest(request) {
-      if (route.access === 'public') return;
+      if (route.access === 'public') return limit && countAttempt(shop, limit, request.ip);
       const { role, subjectId, sessionId } = await identifyCaller(shop, request);
       if (!ADMITTED[route.access].includes(role))
         throw new ApiError('forbidden', 'This login may not do that.');
+      if (limit) await countAttempt(shop, limit, subjectId);
       identities.set(request, { sessionId, [role === 'customer' ? 'userId' : 'staffId']: subjectId });
     },
     handler(request, reply) {

@@ -1,10 +1,9 @@
-import { join } from 'node:path';
 import type { Clock } from '../clock';
 import type { Config } from '../config';
 import type { Db } from '../db/database';
 import { SetUpError } from '../set-up-error';
+import { chooseFileStore } from './files/choose-file-store';
 import type { FileStore } from './files/file-store';
-import { localFiles } from './files/local-files';
 import { chooseMail } from './mail/choose-mail';
 import type { Mailer } from './mail/mailer';
 import { localPayments } from './payments/local-payments';
@@ -29,7 +28,7 @@ export interface Providers {
 export async function chooseProviders(config: Config, db: Db, clock: Clock): Promise<Providers> {
   if (config.kind === 'real') throw new SetUpError('A real shop cannot run on test cards.');
   return {
-    files: localFiles(join(config.DATA_DIR, 'files')),
+    files: await chooseFileStore(config),
     mail: await chooseMail(config),
     payments: localPayments(db, clock),
     push: await choosePush(config),

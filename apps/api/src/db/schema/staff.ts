@@ -1,6 +1,6 @@
 import { STAFF_ROLES } from '@printshop/contract';
-import { pgTable, text } from 'drizzle-orm/pg-core';
-import { createdAt, primaryId } from '../columns';
+import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { createdAt, moment, primaryId } from '../columns';
 
 export const staff = pgTable('staff', {
   id: primaryId(),
@@ -8,5 +8,9 @@ export const staff = pgTable('staff', {
   passwordHash: text().notNull(),
   name: text().notNull(),
   role: text({ enum: STAFF_ROLES }).notNull(),
+  totpSecret: text(),
+  /** The 30-second step of the last code used. Zero until the authenticator app is set up. */
+  totpStep: integer().notNull().default(0),
   createdAt: createdAt(),
+  removedAt: moment(),
 });

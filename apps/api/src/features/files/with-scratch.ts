@@ -4,7 +4,7 @@ import type { Shop } from '../../shop';
 
 /** Lends a folder for working files, and removes it afterward. */
 export async function withScratch<Value>(
-  { config }: Shop,
+  { config }: Pick<Shop, 'config'>,
   run: (folder: string) => Promise<Value>,
 ): Promise<Value> {
   const root = join(config.DATA_DIR, 'scratch');

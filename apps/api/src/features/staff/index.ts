@@ -1,1 +1,1 @@
-export { addStaff } from './add-staff';
+export { addStaff } from './manage-staff';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { copyFile, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { FileStore } from './file-store';
 
 async function syncToDisk(path: string): Promise<void> {
@@ -32,6 +32,12 @@ export function localFiles(root: string): FileStore {
     },
     localPath: async (key) => join(root, key),
     removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+    async *list() {
+      await mkdir(root, { recursive: true });
+      for (const entry of await readdir(root, { recursive: true, withFileTypes: true }))
+        if (entry.isFile() && !entry.name.startsWith('.'))
+          yield `${basename(entry.parentPath)}/${entry.name}`;
+    },
     async remove(keys) {
       await Promise.all(keys.map((key) => rm(join(root, key), { force: true })));
     },
