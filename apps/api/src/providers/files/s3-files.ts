@@ -65,6 +65,21 @@ export function s3Files({
       (error) => (error instanceof NoSuchKey ? undefined : unavailable(error)),
     );
 
+  async function remove(keys: string[]): Promise<void> {
+    // One by one: the batch call needs a checksum that stores disagree on.
+    for (let from = 0; from < keys.length; from += REMOVALS_AT_ONCE)
+      await Promise.all(
+        keys
+          .slice(from, from + REMOVALS_AT_ONCE)
+          .map((Key) => client.send(new DeleteObjectCommand({ Bucket, Key }))),
+      ).catch(unavailable);
+  }
+
+  async function* pagesOfKeys(Prefix?: string): AsyncGenerator<string[]> {
+    for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
+      yield Contents.flatMap(({ Key }) => Key ?? []);
+  }
+
   return {
     put: (key, localPath) => put(key, localPath),
     read,
@@ -75,18 +90,12 @@ export function s3Files({
       await pipeline(file.stream, createWriteStream(path));
       return path;
     },
-    async remove(keys) {
-      // One by one: the batch call needs a checksum that stores disagree on.
-      for (let from = 0; from < keys.length; from += REMOVALS_AT_ONCE)
-        await Promise.all(
-          keys
-            .slice(from, from + REMOVALS_AT_ONCE)
-            .map((Key) => client.send(new DeleteObjectCommand({ Bucket, Key }))),
-        ).catch(unavailable);
+    remove,
+    async removeFolder(folder) {
+      for await (const keys of pagesOfKeys(`${folder}/`)) await remove(keys);
     },
     async *list() {
-      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket }))
-        yield* Contents.flatMap(({ Key }) => Key ?? []);
+      for await (const keys of pagesOfKeys()) yield* keys;
     },
   };
 }
