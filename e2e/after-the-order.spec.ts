@@ -1,0 +1,71 @@
+import { OHIO } from '../apps/api/test/callers';
+import { button, expect, field, test, text, upload } from './fixtures';
+
+const choices = (lines) =>
+  lines.map(({ artworkId, widthIn, heightIn, quantity }) => ({ artworkId, widthIn, heightIn, quantity }));
+
+test('10. Reorder', async ({ page, pat }) => {
+  await pat.addTransfer({ widthIn: 7.25, quantity: 4 });
+  await pat.addTransfer({ widthIn: 3 });
+  const order = await pat.pay();
+  await page.goto(`/orders/${order.id}`);
+  await expect(text(page, order.pickupCode)).toBeVisible();
+  await button(page, `Reorder order ${order.number}`).click();
+  await expect(page).toHaveURL('/cart');
+  await expect(text(page, '7.25 × 7.25 in')).toBeVisible();
+  await expect(button(page, /^Checkout · /)).toBeEnabled();
+  expect(choices((await pat.call('getCart')).lines)).toEqual(choices(order.items));
+});
+
+test('a customer finds an order, reports a problem with a photo, and cancels', async ({
+  page,
+  pat,
+  owner,
+}) => {
+  await pat.addTransfer();
+  const { number } = await pat.pay(await pat.shipTo(OHIO));
+  await page.goto('/orders');
+  await field(page, 'Search orders').fill('nothing like it');
+  await button(page, 'Show all orders').click();
+  await button(page, `Order ${number}, Paid`).click();
+
+  await button(page, 'Report a problem').click();
+  await field(page, 'What happened?').fill('Wrong logo');
+  await upload(page, button(page, 'Add a photo'));
+  await button(page, 'Send report').click();
+  await expect(page.getByAltText('Your photo')).toBeAttached();
+  const { id } = (await owner.call('listProblems', {})).items.find(
+    ({ orderNumber }) => orderNumber === number,
+  );
+  await owner.call('answerProblem', { id, answer: 'Cancel it and order again.' });
+  await button(page, 'Notifications, 1 unread').click();
+  await button(page, /^Unread\. We answered/).click();
+  await expect(text(page, "The shop's answer")).toBeVisible();
+
+  await button(page, 'Cancel order').click();
+  await button(page, 'Cancel and refund').click();
+  await expect(text(page, 'This order was canceled')).toBeVisible();
+});
+
+test('a message that came while the app was closed is shown, once', async ({ page, pat, owner }) => {
+  await pat.addTransfer();
+  const { number, items } = await pat.pay();
+  const move = (state) => owner.call('transitionItems', { itemIds: [items[0].id], state });
+  await page.goto('about:blank');
+  await page.addInitScript(() => {
+    window.Notification = class extends EventTarget {
+      static permission = 'granted';
+      constructor(title) {
+        super();
+        localStorage.raised = `${localStorage.raised ?? ''}${title};`;
+      }
+    };
+  });
+  const raised = () => page.evaluate(() => localStorage.raised);
+  await move('printing');
+  await page.goto('/');
+  await expect.poll(raised).toBe(`Order ${number} is in production;`);
+  await move('packed');
+  await page.reload();
+  await expect.poll(raised).toBe(`Order ${number} is in production;Order ${number} is ready for pickup;`);
+});

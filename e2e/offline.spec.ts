@@ -1,0 +1,57 @@
+import { button, expect, test, text } from './fixtures';
+
+const BANNER = "You're offline";
+
+test('11. Offline', async ({ page, context, pat }) => {
+  await pat.addTransfer();
+  await page.goto('/cart');
+  await page.getByRole('radio', { name: 'Free pickup' }).click();
+  await expect(button(page, /^Checkout/)).toBeEnabled();
+  await context.setOffline(true);
+  await expect(text(page, BANNER)).toBeVisible();
+  await expect(button(page, /^Checkout/)).toBeDisabled();
+  await context.setOffline(false);
+  await expect(button(page, /^Checkout/)).toBeEnabled();
+  await expect(text(page, BANNER)).toBeHidden();
+});
+
+test('a launch with no network is still signed in, with its library and orders', async ({
+  page,
+  context,
+  pat,
+}) => {
+  await pat.addTransfer();
+  const { number } = await pat.pay();
+  await page.goto('/artwork');
+  const thumbnail = page.getByAltText('Thumbnail of logo');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 360);
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await expect(button(page, `Order ${number}, Paid`)).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await page.goto('/artwork');
+  await expect(text(page, BANNER)).toBeVisible();
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 360);
+  await expect(button(page, 'Reconnect to upload')).toBeDisabled();
+  await page.getByRole('link', { name: 'Orders' }).click();
+  await button(page, `Order ${number}, Paid`).click();
+  await expect(text(page, 'Give this pickup code')).toBeVisible();
+
+  await pat.call('cancelOrder', { id: (await pat.call('listOrders', {})).items[0].id });
+  await context.setOffline(false);
+  await expect(text(page, 'This order was canceled')).toBeVisible();
+});
+
+test('a server that cannot be reached is handled as no network is', async ({ page, pat }) => {
+  await pat.addTransfer();
+  const { number } = await pat.pay();
+  await page.goto('/orders');
+  await expect(button(page, `Order ${number}, Paid`)).toBeVisible();
+  await page.route('**/api/**', (route) => route.fulfill({ status: 502, body: '<h1>Bad Gateway</h1>' }));
+  await page.reload();
+  await expect(text(page, BANNER)).toBeVisible();
+  await expect(button(page, `Reorder order ${number}`)).toBeDisabled();
+  await page.unrouteAll();
+  await expect(button(page, `Reorder order ${number}`)).toBeEnabled();
+});
