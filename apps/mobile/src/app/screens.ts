@@ -8,6 +8,8 @@ import { homeScreens } from '../features/home/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { orderScreens } from '../features/orders/screens';
 import { paymentScreens } from '../features/payment/screens';
+import { quickOrderScreens } from '../features/quick-order/screens';
+import { sheetScreens } from '../features/sheet/screens';
 import { signInScreens } from '../features/sign-in/screens';
 
 export const screens: ScreenTable = {
@@ -20,5 +22,7 @@ export const screens: ScreenTable = {
   ...notificationScreens,
   ...orderScreens,
   ...paymentScreens,
+  ...quickOrderScreens,
+  ...sheetScreens,
   ...signInScreens,
 };

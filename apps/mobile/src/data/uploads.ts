@@ -117,3 +117,10 @@ export function useUploads(): Uploads {
     dismiss: (id) => void store.dispatch(uploads.actions.ended(id)),
   };
 }
+
+/** How many uploads are waiting or under way. */
+export const useUploadsLeft = (): number =>
+  useSelector(
+    (state: UploadsState) =>
+      Object.values(state.uploads).filter(({ failure }) => failure === undefined).length,
+  );

@@ -1,6 +1,6 @@
 // Each module here has a phone file and a `.web` twin. Both declare the type given on this page.
 import type { UploadFile } from '@printshop/client';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 export interface DeviceStorage {
   read(key: string): string | undefined;
@@ -74,3 +74,21 @@ export interface SliderProps {
   color: string;
   onChange: (value: number) => void;
 }
+
+export interface WheelTurn {
+  /** Where the pointer is, from the area's top left corner. */
+  x: number;
+  y: number;
+  deltaX: number;
+  deltaY: number;
+  /** Ctrl or Command is down, which is also how a trackpad reports a pinch. */
+  isZoom: boolean;
+}
+
+export interface WheelAreaProps {
+  onWheel: (turn: WheelTurn) => void;
+  children: ReactElement;
+}
+
+/** Hands the customer a file of the shop's, from a signed address. */
+export type Download = (url: string, fileName: string) => Promise<void>;

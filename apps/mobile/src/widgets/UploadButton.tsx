@@ -19,7 +19,9 @@ interface Props {
   many?: boolean;
   grow?: boolean;
   /** Called as each file finishes. Without `many`, only for the first of several dropped files. */
-  onUploaded?: (artwork: Artwork) => void;
+  onUploaded?: (artwork: Artwork, fileCount: number) => void;
+  /** Called as the uploads start. */
+  onPicked?: (fileCount: number) => void;
 }
 
 /**
@@ -32,6 +34,7 @@ export function UploadButton({
   many = false,
   grow,
   onUploaded,
+  onPicked,
 }: Props): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
@@ -42,8 +45,9 @@ export function UploadButton({
   const [sheet, setSheet] = useState<'sources' | 'denied'>();
 
   function upload(files: PickedFile[]): void {
-    if (!isSignedIn) navigation.navigate('SignIn');
-    else startUploads(files, (artwork, index) => (many || index === 0) && onUploaded?.(artwork));
+    if (!isSignedIn) return navigation.navigate('SignIn');
+    startUploads(files, (artwork, index) => (many || index === 0) && onUploaded?.(artwork, files.length));
+    onPicked?.(files.length);
   }
   const onReceived = useEffectEvent(upload);
   useEffect(

@@ -3,7 +3,8 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 import { usePages } from '../../data/api';
 import { countOf, formatDate } from '../../data/format';
-import { Box, EmptyState, Tap, Text, Thumb } from '../../ui';
+import { useNavigate } from '../../data/navigation';
+import { Box, Button, EmptyState, Tap, Text, Thumb } from '../../ui';
 import { List } from '../../ui/List';
 import { NO_ARTWORK } from '../../widgets/ArtworkPicker';
 import { Pending } from '../../widgets/Pending';
@@ -29,6 +30,7 @@ function ArtworkTile({ artwork, onPress }: { artwork: Artwork; onPress: () => vo
 }
 
 export default function LibraryScreen(): ReactElement {
+  const navigation = useNavigate();
   const library = usePages('listArtwork', {});
   const [open, setOpen] = useState<Artwork>();
   const { items = [], total = 0 } = library.data ?? {};
@@ -47,6 +49,7 @@ export default function LibraryScreen(): ReactElement {
                 <Text tone="secondary" grow>
                   {countOf(total, 'design')}
                 </Text>
+                <Button label="Quick order" onPress={() => navigation.navigate('QuickOrder')} />
                 {upload}
               </Box>
             )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { countOf } from '../../data/format';
 import { Box, Chip, Notice, NumberField, Section, Segmented, Slider, Text } from '../../ui';
+import { SheetLinks } from './SheetLinks';
 import type { SectionProps } from './section-props';
 
 const MODES = [
@@ -93,6 +94,7 @@ export function SizeSection(props: SectionProps): ReactElement {
         </>
       )}
       {!sheet?.isFinished && <WidthControls {...props} />}
+      {sheet && <SheetLinks {...props} />}
     </Section>
   );
 }

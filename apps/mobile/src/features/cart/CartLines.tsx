@@ -67,7 +67,11 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           <IconButton
             label={`Edit ${title}`}
             icon={Pencil}
-            onPress={() => navigation.push('Builder', { type, lineId: id })}
+            onPress={() =>
+              line.gangSheetId
+                ? navigation.push('SheetBuilder', { sheetId: line.gangSheetId, lineId: id })
+                : navigation.push('Builder', { type, lineId: id })
+            }
           />
         )}
         <IconButton

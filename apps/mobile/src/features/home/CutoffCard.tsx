@@ -3,6 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useQuery } from '../../data/api';
 import { formatShopDay } from '../../data/format';
 import { useNavigate } from '../../data/navigation';
+import { useQuickRows } from '../../data/quick-order';
 import { Box, Text, useColors, useIsWide } from '../../ui';
 import { UploadButton } from '../../widgets/UploadButton';
 
@@ -53,6 +54,7 @@ function useCutoffWords(): { headline: string; detail: string } {
 
 export function CutoffCard(): ReactElement {
   const navigation = useNavigate();
+  const quickOrder = useQuickRows();
   const isWide = useIsWide();
   const { headline, detail } = useCutoffWords();
   return (
@@ -70,7 +72,13 @@ export function CutoffCard(): ReactElement {
         <UploadButton
           kind="primary"
           label="Upload artwork"
-          onUploaded={({ id }) => navigation.navigate('Builder', { type: 'dtf', artworkId: id })}
+          many
+          onPicked={(fileCount) => fileCount > 1 && navigation.navigate('QuickOrder')}
+          onUploaded={({ id }, fileCount) =>
+            fileCount > 1
+              ? quickOrder.add([{ artworkId: id }])
+              : navigation.navigate('Builder', { type: 'dtf', artworkId: id })
+          }
         />
       </Box>
     </Box>

@@ -11,6 +11,7 @@ import { ProductTiles } from '../../widgets/ProductTiles';
 import { Screen } from '../../widgets/Screen';
 import { UploadProgress } from '../../widgets/UploadProgress';
 import { CutoffCard } from './CutoffCard';
+import { ManyDesigns } from './ManyDesigns';
 
 function RecentOrders(): ReactElement | null {
   const openTab = useOpenTab();
@@ -57,6 +58,9 @@ export default function HomeScreen(): ReactElement {
       <RecentOrders />
       <Section title="Start an order">
         <ProductTiles />
+      </Section>
+      <Section title="Many designs">
+        <ManyDesigns />
       </Section>
       <CreditCard />
     </Screen>

@@ -1,0 +1,131 @@
+import { type Finding, MAX_QUANTITY, type TransferProduct } from '@printshop/contract';
+import { formatSize } from '@printshop/core';
+import Copy from 'lucide-react-native/icons/copy';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Shirt from 'lucide-react-native/icons/shirt';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import type { QuickRows } from '../../data/quick-order';
+import { useDebounced } from '../../data/use-debounced';
+import {
+  Box,
+  Button,
+  Icon,
+  IconButton,
+  Notice,
+  NumberField,
+  Stepper,
+  Text,
+  Thumb,
+  useIsWide,
+} from '../../ui';
+import { usePreflight } from '../../widgets/use-preflight';
+import type { TableRow } from './table-row';
+
+const CHECK_AFTER_MS = 400;
+
+interface Props {
+  row: TableRow;
+  product: TransferProduct;
+  table: QuickRows;
+  isFixingAll: boolean;
+  /** Says whether the row has a finding with a fix. It must keep its identity. */
+  onChecked: (rowId: string, isFixable: boolean) => void;
+  onPresets: () => void;
+}
+
+export function DesignRow({ row, product, table, isFixingAll, onChecked, onPresets }: Props): ReactElement {
+  const { id, design, problem, widthIn } = row;
+  const isWide = useIsWide();
+  const settledIn = useDebounced(problem ? 0 : widthIn, CHECK_AFTER_MS);
+  const preflight = usePreflight({ artworkId: design?.id, widthIn: settledIn, finishId: product.finishId });
+  const isFixable = preflight.findings.some((finding) => finding.fix);
+  useEffect(() => onChecked(id, isFixable), [onChecked, id, isFixable]);
+  const name = design?.name ?? (problem ? 'Missing artwork' : 'Loading…');
+
+  async function fix(finding: Finding): Promise<void> {
+    const fixed = await preflight.applyFix(finding);
+    if (fixed)
+      table.edit([id], { widthIn: fixed.widthIn, ...(fixed.artwork && { artworkId: fixed.artwork.id }) });
+  }
+
+  const fields = design && (
+    <Box row gap={8} style={isWide && { width: 304 }}>
+      <Box grow>
+        <NumberField
+          label={`Width of ${name}`}
+          hideLabel
+          decimals={2}
+          value={widthIn}
+          onChange={(typed) => table.edit([id], { widthIn: typed })}
+          after={
+            <Box row>
+              <Text tone="secondary">in</Text>
+              <IconButton
+                label={`Sizes for ${name}`}
+                icon={product.goesOn === 'fabric' ? Shirt : Ruler}
+                tone="measure"
+                onPress={onPresets}
+              />
+            </Box>
+          }
+        />
+      </Box>
+      <Stepper
+        label={`Quantity of ${name}`}
+        value={row.quantity}
+        max={MAX_QUANTITY}
+        onChange={(quantity) => table.edit([id], { quantity })}
+      />
+    </Box>
+  );
+  return (
+    <Box gap={8} pad={12}>
+      <Box row gap={12}>
+        <Thumb url={design?.thumbUrl ?? null} size={52} />
+        <Box grow>
+          <Text variant="strong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="secondary" figures>
+            {design && !problem ? formatSize(row) : ''}
+          </Text>
+        </Box>
+        {isWide && fields}
+        <Box row style={{ marginRight: -8, marginLeft: -8 }}>
+          {design && (
+            <IconButton
+              label={`Add ${name} in another size`}
+              icon={Copy}
+              tone="secondary"
+              onPress={() => table.add([{ artworkId: design.id }])}
+            />
+          )}
+          <IconButton label={`Remove ${name}`} icon={X} tone="secondary" onPress={() => table.remove([id])} />
+        </Box>
+      </Box>
+      {!isWide && fields}
+      {problem !== null && <Notice tone="error" message={problem} />}
+      {preflight.findings.map((finding) => (
+        <Box key={finding.code} row gap={8}>
+          <Icon icon={TriangleAlert} tone="warning" size={16} />
+          <Text variant="caption" tone="warning" grow>
+            {finding.fix ? finding.title : `${finding.title}. ${finding.message}`}
+          </Text>
+          {finding.fix && (
+            <Button
+              kind="quiet"
+              label={finding.fix.label}
+              spokenAs={`${finding.fix.label}: ${name}`}
+              busy={preflight.fixing === finding.code}
+              disabled={isFixingAll}
+              onPress={() => fix(finding)}
+            />
+          )}
+        </Box>
+      ))}
+      {preflight.error && <Notice tone="error" message={preflight.error.message} />}
+    </Box>
+  );
+}

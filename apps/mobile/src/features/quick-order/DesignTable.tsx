@@ -1,0 +1,90 @@
+import type { TransferProduct } from '@printshop/contract';
+import { sum } from '@printshop/core';
+import { type ReactElement, useCallback, useState } from 'react';
+import { countOf } from '../../data/format';
+import type { QuickRows } from '../../data/quick-order';
+import { Box, Button, Card, Divider, Notice, Text } from '../../ui';
+import { ConfirmSheet } from '../../widgets/ConfirmSheet';
+import { DesignRow } from './DesignRow';
+import { SizeSheet } from './SizeSheet';
+import type { TableRow } from './table-row';
+import type { FixAll } from './use-fix-all';
+
+interface Props {
+  rows: TableRow[];
+  product: TransferProduct;
+  table: QuickRows;
+  fixAll: FixAll;
+}
+
+export function DesignTable({ rows, product, table, fixAll }: Props): ReactElement {
+  const [fixableIds, setFixableIds] = useState<Record<string, boolean>>({});
+  const onChecked = useCallback(
+    (id: string, isFixable: boolean) => setFixableIds((ids) => ({ ...ids, [id]: isFixable })),
+    [],
+  );
+  const [sizing, setSizing] = useState<{ title: string; ids: string[] }>();
+  const [isClearing, setClearing] = useState(false);
+  const fixable = rows.filter(({ id }) => fixableIds[id]);
+  const [firstSized, ...othersSized] = rows.filter(({ id }) => sizing?.ids.includes(id));
+  return (
+    <Box gap={8}>
+      <Box row gap={8}>
+        <Text variant="heading" level={2} grow figures>
+          {countOf(rows.length, 'design')}, {countOf(sum(rows.map((row) => row.quantity)), 'piece')}
+        </Text>
+        <Button kind="quiet" label="Clear" onPress={() => setClearing(true)} />
+        <Button
+          label="Set all"
+          onPress={() => setSizing({ title: 'Set all', ids: rows.map(({ id }) => id) })}
+        />
+      </Box>
+      {(fixable.length > 0 || fixAll.left > 0) && (
+        <Notice
+          tone="warning"
+          title={
+            fixAll.left > 0
+              ? `Fixing, ${fixAll.left} to go`
+              : `${countOf(fixable.length, 'design')} could print better`
+          }
+          message="Fixes make new versions and can change a width. Your originals are kept, and you can order as it is."
+          action={{ label: 'Fix all', busy: fixAll.left > 0, onPress: () => fixAll.run(fixable) }}
+        />
+      )}
+      {fixAll.error && <Notice tone="error" message={fixAll.error.message} />}
+      <Card pad={0} gap={0}>
+        {rows.map((row, index) => (
+          <Box key={row.id}>
+            {index > 0 && <Divider />}
+            <DesignRow
+              row={row}
+              product={product}
+              table={table}
+              isFixingAll={fixAll.left > 0}
+              onChecked={onChecked}
+              onPresets={() => setSizing({ title: row.design?.name ?? 'Size', ids: [row.id] })}
+            />
+          </Box>
+        ))}
+      </Card>
+      {sizing && firstSized && (
+        <SizeSheet
+          title={sizing.title}
+          product={product}
+          rows={[firstSized, ...othersSized]}
+          onApply={(changes) => table.edit(sizing.ids, changes)}
+          onClose={() => setSizing(undefined)}
+        />
+      )}
+      {isClearing && (
+        <ConfirmSheet
+          title="Clear this order?"
+          message="The sizes and quantities go. Your artwork stays in your library."
+          action="Clear order"
+          onConfirm={async () => table.clear()}
+          onClose={() => setClearing(false)}
+        />
+      )}
+    </Box>
+  );
+}

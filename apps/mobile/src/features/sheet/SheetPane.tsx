@@ -1,0 +1,123 @@
+import Film from 'lucide-react-native/icons/layout-dashboard';
+import ListIcon from 'lucide-react-native/icons/list';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { Component, type ReactElement, Suspense, useState } from 'react';
+import { FlatList, useWindowDimensions } from 'react-native';
+import { lazyWithSkia } from '../../platform/load-skia';
+import { Box, Divider, IconButton, Notice, Skeleton, Text, useIsWide } from '../../ui';
+import { PieceActions } from './PieceActions';
+import { PieceMeasures } from './PieceMeasures';
+import type { SheetEditor } from './use-sheet-editor';
+
+const SheetCanvas = lazyWithSkia(() => import('./SheetCanvas'));
+
+/** A browser without WebGL cannot draw the canvas, and still gets the list. */
+class OrElse extends Component<{ fallback: ReactElement; children: ReactElement }> {
+  override state = { hasFailed: false };
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+  override render(): ReactElement {
+    return this.state.hasFailed ? this.props.fallback : this.props.children;
+  }
+}
+
+function PieceList({ editor, onMeasure }: { editor: SheetEditor; onMeasure: () => void }): ReactElement {
+  return (
+    <Box grow fill="surface">
+      <FlatList
+        data={editor.page.pieces}
+        extraData={editor}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <Text tone="secondary" align="center" style={{ padding: 24 }}>
+            Nothing is on this sheet yet.
+          </Text>
+        }
+        renderItem={({ item, index }) => {
+          const fault = editor.faults.byPiece.get(item);
+          return (
+            <Box row pad={4}>
+              <PieceActions
+                editor={editor}
+                piece={item}
+                listed={{
+                  number: index + 1,
+                  fault: fault && (fault.isOverhanging ? 'Off the sheet' : 'Overlaps'),
+                }}
+                onMeasure={() => {
+                  editor.select(item);
+                  onMeasure();
+                }}
+              />
+            </Box>
+          );
+        }}
+      />
+    </Box>
+  );
+}
+
+/** The sheet as film or as a list, under undo and how much of it is used. */
+export function SheetPane({ editor }: { editor: SheetEditor }): ReactElement {
+  const isWide = useIsWide();
+  const { height } = useWindowDimensions();
+  const [isListed, setListed] = useState(false);
+  const [isMeasuring, setMeasuring] = useState(false);
+  const { size, usedIn } = editor.page;
+  const list = <PieceList editor={editor} onMeasure={() => setMeasuring(true)} />;
+  return (
+    <Box
+      fill="well"
+      border="line"
+      radius={isWide ? 'card' : undefined}
+      style={[
+        { overflow: 'hidden' },
+        isWide ? { flex: 1 } : { height: Math.round(height * 0.52), flexShrink: 1 },
+      ]}
+    >
+      <Box row fill="surface" padX={4}>
+        <IconButton label="Undo" icon={Undo2} disabled={!editor.undo} onPress={() => editor.undo?.()} />
+        <IconButton label="Redo" icon={Redo2} disabled={!editor.redo} onPress={() => editor.redo?.()} />
+        <Text variant="label" align="center" grow figures testID="sheet-use">
+          {size.label} · {Math.round((100 * usedIn) / size.heightIn)}% used
+        </Text>
+        <IconButton
+          label={isListed ? 'Show as film' : 'Show as list'}
+          icon={isListed ? Film : ListIcon}
+          onPress={() => setListed(!isListed)}
+        />
+      </Box>
+      <Divider />
+      {isListed ? (
+        list
+      ) : (
+        <OrElse
+          fallback={
+            <>
+              <Notice
+                tone="warning"
+                message="The film can't be drawn here, so the sheet is shown as a list."
+              />
+              {list}
+            </>
+          }
+        >
+          <Suspense
+            fallback={
+              <Box pad={24}>
+                <Skeleton heights={[200]} />
+              </Box>
+            }
+          >
+            <SheetCanvas editor={editor} onMeasure={() => setMeasuring(true)} />
+          </Suspense>
+        </OrElse>
+      )}
+      {isMeasuring && editor.selected && (
+        <PieceMeasures editor={editor} piece={editor.selected} onClose={() => setMeasuring(false)} />
+      )}
+    </Box>
+  );
+}
