@@ -14,7 +14,7 @@ const API_TIERS = [
   ['webhooks', 'production', 'cancellation', 'reorder', 'problems', 'account', 'reports', 'owner'],
 ];
 const APP_LAYERS = [['platform'], ['data', 'ui'], ['widgets'], ['features'], ['app']];
-const PACKAGE_LAYERS = [['core'], ['contract', 'nesting'], ['client', 'imaging']];
+const PACKAGE_LAYERS = [['core'], ['contract', 'nesting'], ['client', 'imaging', 'tables']];
 
 /** Returns what is wrong with one import, if anything. */
 type Rule = (from: string, to: string) => string | undefined;

@@ -1,8 +1,8 @@
-import type { TransferType } from '@printshop/contract';
+import type { CatalogProduct, TransferType } from '@printshop/contract';
 import { formatCents } from '@printshop/core';
 import type { ReactElement } from 'react';
 import { useQuery } from '../data/api';
-import { useNavigate, useOpenTab } from '../data/navigation';
+import { useNavigate } from '../data/navigation';
 import { Box, Tap, Text, useIsWide } from '../ui';
 import { type DrawingName, ShopDrawing } from './ShopDrawing';
 
@@ -51,7 +51,6 @@ function Tile({ drawing, name, about, fromCents, isLarge, onPress }: TileProps):
 /** A large DTF tile over four smaller ones, each with its starting price. */
 export function ProductTiles(): ReactElement {
   const navigation = useNavigate();
-  const openTab = useOpenTab();
   const products = useQuery('listTransferProducts').data?.items ?? [];
   const transfer = (type: TransferType): Pick<TileProps, 'drawing' | 'fromCents' | 'onPress'> => ({
     drawing: type,
@@ -61,6 +60,9 @@ export function ProductTiles(): ReactElement {
       .sort((a, b) => a - b)[0],
     onPress: () => navigation.navigate('Builder', { type }),
   });
+  const blanks = useQuery('getCatalogSummary').data?.items ?? [];
+  const fromCents = (kind: CatalogProduct['kind']): number | undefined =>
+    blanks.find((summary) => summary.kind === kind)?.priceFromCents;
   const isWide = useIsWide();
   return (
     <Box gap={12}>
@@ -80,15 +82,15 @@ export function ProductTiles(): ReactElement {
             drawing="apparel"
             name="Apparel"
             about="Tees, fleece, caps"
-            fromCents={undefined}
-            onPress={() => openTab('Shop')}
+            fromCents={fromCents('apparel')}
+            onPress={() => navigation.navigate('Catalog', { department: 'apparel' })}
           />
           <Tile
             drawing="hardGoods"
             name="Hard Goods"
             about="Drinkware, awards, gifts"
-            fromCents={undefined}
-            onPress={() => openTab('Shop')}
+            fromCents={fromCents('hardGood')}
+            onPress={() => navigation.navigate('Catalog', { department: 'hard-goods' })}
           />
         </Box>
       </Box>

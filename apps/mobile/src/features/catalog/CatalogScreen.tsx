@@ -1,0 +1,109 @@
+import { PRODUCT_SORTS, type ProductSort } from '@printshop/contract';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+import { usePages } from '../../data/api';
+import { countOf } from '../../data/format';
+import { Box, Button, ChoiceRow, EmptyState, Sheet, Text, useIsWide } from '../../ui';
+import { List } from '../../ui/List';
+import { Pending } from '../../widgets/Pending';
+import { Screen } from '../../widgets/Screen';
+import { FilterSheet } from './FilterSheet';
+import { ProductTile } from './ProductTile';
+import { SearchBar } from './SearchBar';
+import { DEPARTMENTS, type Filters, LIST_FILTERS, useFilters } from './use-filters';
+
+const SORT_LABELS: Record<ProductSort, string> = {
+  best: 'Best match',
+  priceLow: 'Price: low to high',
+  priceHigh: 'Price: high to low',
+  name: 'Name: A to Z',
+};
+
+function NoProducts({ filters }: { filters: Filters }): ReactElement {
+  const { q, minPrice, maxPrice } = filters.params;
+  if (minPrice || maxPrice || LIST_FILTERS.some((filter) => filters.params[filter]))
+    return (
+      <EmptyState icon={SearchX} message="Nothing matches all of these filters.">
+        <Button label="Clear filters" onPress={filters.clear} />
+      </EmptyState>
+    );
+  return (
+    <EmptyState
+      icon={SearchX}
+      message={
+        q
+          ? `Nothing matches “${q}”. Try a brand or a style number.`
+          : 'The shop has nothing here yet. Check back soon.'
+      }
+    >
+      {Boolean(q) && <Button label="Show everything" onPress={() => filters.change({ q: '' })} />}
+    </EmptyState>
+  );
+}
+
+export default function CatalogScreen(): ReactElement {
+  const filters = useFilters();
+  const isWide = useIsWide();
+  const [sheet, setSheet] = useState<'filters' | 'sort'>();
+  const close = (): void => setSheet(undefined);
+  // Refetching every page on the way back would cost a request for each 30 products scrolled.
+  const query = usePages('searchProducts', filters.search, { refetchOnMountOrArgChange: 60 });
+  const results = query.data;
+
+  const header = (
+    <Box gap={8}>
+      {results && (
+        <Box row wrap gap={8} style={{ marginVertical: -8 }}>
+          <Text grow tone="secondary" figures role="status">
+            {countOf(results.total, 'product')}
+          </Text>
+          <Button
+            kind="quiet"
+            icon={ArrowUpDown}
+            label={SORT_LABELS[filters.sort]}
+            spokenAs={`Sort: ${SORT_LABELS[filters.sort]}`}
+            onPress={() => setSheet('sort')}
+          />
+        </Box>
+      )}
+      {(!results || query.error !== undefined) && (
+        <Pending of={[query]} heights={[290, 290]} columns={isWide ? 5 : 2} />
+      )}
+    </Box>
+  );
+
+  return (
+    <Screen title={DEPARTMENTS[filters.kind].title} scroll={false}>
+      <SearchBar filters={filters} onOpenFilters={() => setSheet('filters')} />
+      <List
+        // Another search starts at the top.
+        key={JSON.stringify(filters.search)}
+        items={results?.items ?? []}
+        minColumnWidth={isWide ? 220 : 140}
+        renderItem={(product) => <ProductTile product={product} />}
+        header={header}
+        empty={results && <NoProducts filters={filters} />}
+        onEndReached={query.loadMore}
+      />
+      {sheet === 'filters' && <FilterSheet filters={filters} results={results} onClose={close} />}
+      {sheet === 'sort' && (
+        <Sheet title="Sort by" onClose={close}>
+          <Box role="radiogroup" aria-label="Sort by" gap={8}>
+            {PRODUCT_SORTS.map((sort) => (
+              <ChoiceRow
+                key={sort}
+                label={SORT_LABELS[sort]}
+                selected={sort === filters.sort}
+                onPress={() => {
+                  filters.change({ sort: sort === 'best' ? '' : sort });
+                  close();
+                }}
+              />
+            ))}
+          </Box>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import type { ProductResults } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import { COLOR_FAMILIES } from '@printshop/core/blanks';
+import { type ReactElement, useState } from 'react';
+import { countOf } from '../../data/format';
+import { Box, Button, Chip, Field, Section, Sheet, Text } from '../../ui';
+import { ColorDot } from '../../widgets/Swatches';
+import { type Filters, LIST_FILTERS, type ListFilter, toCents } from './use-filters';
+
+const TITLES: Record<ListFilter, string> = {
+  style: 'Style',
+  colorFamily: 'Color',
+  size: 'Size',
+  brand: 'Brand',
+};
+const FIRST_SHOWN = 9;
+
+interface Props {
+  filters: Filters;
+  results: ProductResults | undefined;
+}
+
+function FacetChips({ filter, filters, results }: Props & { filter: ListFilter }): ReactElement | null {
+  const [showsAll, setShowsAll] = useState(false);
+  const chosen = filters.chosen(filter);
+  const counted = results?.facets[filter].filter(({ value }) => value !== '') ?? [];
+  const unmatched = chosen.filter((value) => !counted.some((option) => option.value === value));
+  const options = [...counted, ...unmatched.map((value) => ({ value, count: 0 }))];
+  if (options.length === 0) return null;
+  const commonest = [...options].sort((a, b) => b.count - a.count).slice(0, FIRST_SHOWN);
+  const isShort = showsAll || options.length <= FIRST_SHOWN + 4;
+  const shown = options.filter(
+    (option) => isShort || commonest.includes(option) || chosen.includes(option.value),
+  );
+  return (
+    <Section title={TITLES[filter]}>
+      <Box role="group" aria-label={TITLES[filter]} row wrap style={{ columnGap: 8 }}>
+        {shown.map(({ value, count }) => {
+          const isChosen = chosen.includes(value);
+          const hex =
+            filter === 'colorFamily' ? COLOR_FAMILIES.find(({ family }) => family === value)?.hex : undefined;
+          return (
+            <Chip
+              key={value}
+              label={value}
+              spokenAs={`${value}, ${countOf(count, 'product')}`}
+              selected={isChosen}
+              before={hex !== undefined && <ColorDot hex={hex} size={18} />}
+              after={
+                <Text variant="caption" tone={isChosen ? 'page' : 'secondary'} figures>
+                  {count.toLocaleString('en-US')}
+                </Text>
+              }
+              onPress={() => filters.toggle(filter, value)}
+            />
+          );
+        })}
+        {!isShort && (
+          <Button
+            kind="quiet"
+            label={`Show all ${options.length}`}
+            spokenAs={`Show all: ${TITLES[filter]}`}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Box>
+    </Section>
+  );
+}
+
+function PriceRange({ filters: { params, search, change }, results }: Props): ReactElement {
+  const range = results?.facets.price;
+  const isReversed = (search.minPriceCents ?? 0) > (search.maxPriceCents ?? Number.POSITIVE_INFINITY);
+  const field = (
+    name: 'minPrice' | 'maxPrice',
+    label: string,
+    cents: number | undefined,
+    error?: string,
+  ): ReactElement => (
+    <Box grow>
+      <Field
+        label={label}
+        inputMode="decimal"
+        placeholder={cents === undefined ? '$' : formatCents(cents)}
+        value={params[name] ?? ''}
+        error={error}
+        onChangeText={(typed) => {
+          const dollars = typed.replace('$', '').replace(',', '.').replace(/^\./, '0.');
+          if (dollars === '' || toCents(dollars) !== undefined) change({ [name]: dollars });
+        }}
+      />
+    </Box>
+  );
+  return (
+    <Section title="Price">
+      <Box row align="flex-start" gap={12}>
+        {field('minPrice', 'Lowest price', range?.minCents)}
+        {field(
+          'maxPrice',
+          'Highest price',
+          range?.maxCents,
+          isReversed ? 'This is under the lowest price.' : undefined,
+        )}
+      </Box>
+    </Section>
+  );
+}
+
+/** Each choice applies at once, so the counts are live and closing loses nothing. */
+export function FilterSheet({ onClose, ...props }: Props & { onClose: () => void }): ReactElement {
+  const { filters, results } = props;
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      footer={
+        <Box row gap={12}>
+          <Button label="Clear" onPress={filters.clear} />
+          <Button
+            grow
+            kind="primary"
+            label={results ? `Show ${countOf(results.total, 'product')}` : 'Show products'}
+            onPress={onClose}
+          />
+        </Box>
+      }
+    >
+      {LIST_FILTERS.map((filter) => (
+        <FacetChips key={filter} filter={filter} {...props} />
+      ))}
+      <PriceRange {...props} />
+    </Sheet>
+  );
+}
