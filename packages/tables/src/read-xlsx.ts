@@ -24,7 +24,7 @@ async function* walk(
   if (!part) return;
   // yauzl holds a part to the size that it declares.
   if (part.uncompressedSize > maxBytes) throw new TableError('This workbook is too large. Save it as CSV.');
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false });
   const local = (name: string): string => name.slice(name.indexOf(':') + 1);
   let text = '';
   let sinceTag = 0;

@@ -54,7 +54,7 @@ export function SearchBar({
           <Field
             label="Search"
             hideLabel
-            placeholder="Name, brand or style #"
+            placeholder="Name or style #"
             inputMode="search"
             enterKeyHint="search"
             autoCapitalize="none"
