@@ -1,4 +1,4 @@
-import { paintSolid } from './backdrop';
+import { NO_GRAIN, paintSolid } from './backdrop';
 import { cutEdges } from './cut-edges';
 import { type Box, clamp, colorAt, crop, type Raster, type Rgb } from './raster';
 import { findShore, flood } from './regions';
@@ -80,7 +80,7 @@ function removeArea(cutout: Raster, seed: number, color: Rgb): void {
   if (!area) return;
   const { box, rest, inImage } = area;
   const part = crop(cutout, box);
-  const scene = compareWithPlate(part, paintSolid(part, color), { lumaWeight: 1, tolerance: 12 });
+  const scene = compareWithPlate(part, paintSolid(part, color), { ...NO_GRAIN, tolerance: 12 });
   trimSoftEdges(scene, rest);
   const cut = cutEdges(scene, rest);
   for (let i = 0; i < rest.length; i++) {

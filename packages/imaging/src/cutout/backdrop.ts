@@ -1,4 +1,4 @@
-import { luma, quantile, type Raster, type Rgb } from './raster';
+import { clamp, luma, quantile, type Raster, type Rgb } from './raster';
 
 /** What lies behind artwork, known well enough to say what each pixel would be without the ink. */
 export interface Backdrop {
@@ -8,13 +8,17 @@ export interface Backdrop {
   /** How much of the picture's border it shows along, from 0 to 1. */
   borderShare: number;
   grain: Grain;
+  /** A checkerboard's squares, and the RGB distance between their two colors. */
+  squares?: { sizePx: number; gap: number };
   /** The bare backdrop at the picture's size, laid out like its pixels. */
   paint(): Uint8Array;
 }
 
 export interface Grain {
-  /** Below 1 where the backdrop varies more in brightness than in hue, as paper, cloth and wood do. */
-  lumaWeight: number;
+  /** The unit direction in RGB along which the backdrop varies most, as paper, cloth and wood do in shade. */
+  axis: Rgb;
+  /** How much of a difference along that axis is overlooked, from 0 to 1. */
+  discount: number;
   /** The contrast that bare backdrop stays under. */
   tolerance: number;
 }
@@ -22,20 +26,34 @@ export interface Grain {
 /** JPEG smears color further than brightness, so color counts for less. */
 const CHROMA_WEIGHT = 0.4;
 const MIN_TOLERANCE = 4;
+const MAX_DISCOUNT = 0.7;
+
+export const NO_GRAIN: Grain = { axis: [0, 0, 0], discount: 0, tolerance: MIN_TOLERANCE };
 
 /** How far a pixel stands out, from its difference to the backdrop in each channel. */
-export function contrastOf(r: number, g: number, b: number, lumaWeight: number): number {
-  const y = luma(r, g, b);
-  return Math.sqrt((y * lumaWeight) ** 2 + ((r - y) ** 2 + (b - y) ** 2) * CHROMA_WEIGHT ** 2);
+export function contrastOf(red: number, green: number, blue: number, { axis, discount }: Grain): number {
+  const along = discount * (red * axis[0] + green * axis[1] + blue * axis[2]);
+  const r = red - along * axis[0];
+  const b = blue - along * axis[2];
+  const y = luma(r, green - along * axis[1], b);
+  return Math.sqrt(y * y + ((r - y) * (r - y) + (b - y) * (b - y)) * CHROMA_WEIGHT * CHROMA_WEIGHT);
 }
 
 /** `residuals` are the differences between bare pixels and the backdrop's estimate of them. */
 export function measureGrain(residuals: Rgb[]): Grain {
-  const reach = (measure: (residual: Rgb) => number) => quantile(residuals.map(measure), 0.97);
-  const inLuma = reach((residual) => Math.abs(luma(...residual)));
-  const inChroma = reach((residual) => contrastOf(...residual, 0));
-  const lumaWeight = Math.max(0.35, Math.min(1, (inChroma + 6) / Math.max(1, inLuma)));
-  return { lumaWeight, tolerance: MIN_TOLERANCE + 1.3 * reach((r) => contrastOf(...r, lumaWeight)) };
+  const sum: Rgb = [1, 1, 1];
+  for (const residual of residuals) {
+    const shade = luma(...residual);
+    for (const c of [0, 1, 2] as const) sum[c] += residual[c] * shade;
+  }
+  const axis = sum.map((value) => value / Math.hypot(...sum)) as Rgb;
+  const reach = (discount: number) =>
+    quantile(
+      residuals.map((residual) => contrastOf(...residual, { ...NO_GRAIN, axis, discount })),
+      0.97,
+    );
+  const discount = clamp(1 - (reach(1) + 6) / Math.max(1, reach(0)), 0, MAX_DISCOUNT);
+  return { axis, discount, tolerance: MIN_TOLERANCE + 1.3 * reach(discount) };
 }
 
 export function paintSolid({ width, height }: Raster, color: Rgb): Uint8Array {

@@ -40,7 +40,9 @@ export function cutEdges(scene: Scene, kept: Uint8Array): Raster {
   const { data, width, height, blurPx } = scene;
   const depth = measureDepth(kept, scene);
   const regions = findRegions(kept, scene);
-  const plainInks = samplePixels(regions, kept).map((pixels) => findPlainInk(scene, depth, pixels));
+  const plainInks = samplePixels(regions, ({ value }) => value === 1).map((pixels) =>
+    findPlainInk(scene, depth, pixels),
+  );
   const softDepth = Math.round(blurPx * 0.75) * DEPTH_UNIT + 1;
   const cleanDepth = softDepth + DEPTH_UNIT + 1;
   const nearbyInk = nearbyInks(scene, depth, cleanDepth);

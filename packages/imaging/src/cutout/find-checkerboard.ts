@@ -118,6 +118,7 @@ export function findCheckerboard(image: Raster): Backdrop | undefined {
     kind: 'checkerboard',
     color: luma(...even) > luma(...odd) ? even : odd,
     borderShare,
+    squares: { sizePx: across.sizePx, gap },
     grain: measureGrain(bare),
     paint: () => paintSquares(image, xs, ys, even, odd),
   };

@@ -1,16 +1,15 @@
 import { colorGap, colorOf, dot, luma, medianColor, quantile, type Rgb, shareOf, subtract } from './raster';
-import { DEPTH_UNIT, type Regions } from './regions';
+import { DEPTH_UNIT, type Region, type Regions } from './regions';
 import type { Scene } from './separate-ink';
 
 const MAX_SAMPLES = 600;
 
-/** An even spread of each ink region's pixels. */
-export function samplePixels({ labels, list }: Regions, ink: Uint8Array): number[][] {
+/** An even spread of the pixels of each wanted region. */
+export function samplePixels({ labels, list }: Regions, isWanted: (region: Region) => boolean): number[][] {
   const samples = list.map((): number[] => []);
   const strides = Int32Array.from(list, ({ area }) => Math.ceil(area / MAX_SAMPLES) | 1);
-  const waits = new Int32Array(list.length);
+  const waits = Int32Array.from(list, (region) => (isWanted(region) ? 0 : labels.length));
   for (let i = 0; i < labels.length; i++) {
-    if (!ink[i]) continue;
     const label = labels[i]!;
     if (waits[label]!-- > 0) continue;
     waits[label] = strides[label]! - 1;

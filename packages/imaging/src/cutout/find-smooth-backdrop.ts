@@ -1,5 +1,5 @@
-import { type Backdrop, measureGrain, paintSolid } from './backdrop';
-import { type Field, stretchField } from './field';
+import { type Backdrop, contrastOf, measureGrain, paintSolid } from './backdrop';
+import { blurField, type Field, stretchField } from './field';
 import {
   colorAt,
   colorGap,
@@ -20,7 +20,9 @@ const SOLID_WITHIN = 5;
 /** Artwork that is cropped tight hides much of the border, but a varied backdrop must be seen to be known. */
 const MIN_SOLID_BORDER = 0.3;
 const MIN_VARIED_BORDER = 0.6;
-const TEXTURE_TOLERANCE = 14;
+const TEXTURE_ROUGHNESS = 18;
+const MAX_RULE_CONTRAST = 70;
+const MIN_BARE_SAMPLES = 10;
 
 interface Cell {
   samples: Rgb[];
@@ -123,7 +125,12 @@ export function findSmoothBackdrop(image: Raster): Backdrop | undefined {
     return Math.max(0, ...gaps);
   });
   const maxStep = Math.min(40, 4 + 2.5 * quantile(steps, 0.4));
-  const isCalm = (cell: number) => cells[cell]!.roughness <= Math.min(110, 7 + 2 * usualRoughness);
+  const isTexture = usualRoughness > TEXTURE_ROUGHNESS;
+  // Flat ink on a coarse texture gives itself away by being too smooth.
+  const minRoughness = isTexture ? usualRoughness / 4 : 0;
+  const maxRoughness = Math.min(110, 7 + 2 * usualRoughness);
+  const isCalm = (cell: number) =>
+    cells[cell]!.roughness >= minRoughness && cells[cell]!.roughness <= maxRoughness;
 
   const taken = new Set<number>();
   const spreadFrom = (seed: number): number[] => {
@@ -168,24 +175,51 @@ export function findSmoothBackdrop(image: Raster): Backdrop | undefined {
   if (isRimEven && even.length > 0.8 * known.size) {
     if (borderShare < MIN_SOLID_BORDER) return undefined;
     const grain = grainAround(even, () => color);
-    const kind = grain.tolerance > TEXTURE_TOLERANCE ? 'texture' : 'solid';
+    const kind = isTexture ? 'texture' : 'solid';
     return { kind, color, borderShare, grain, paint: () => paintSolid(image, color) };
   }
   if (borderShare < MIN_VARIED_BORDER) return undefined;
 
-  const grain = grainAround([...known], colorOfCell);
-  const rough = fillField(grid, known);
-  // Backdrop that the artwork encloses is recognized by matching the estimate, and then improves it.
-  cells.forEach((cell, n) => {
-    if (taken.has(n) || colorGap(cell.color, fieldColor(rough, n)) > maxStep) return;
-    const area = spreadFrom(n);
-    if (
-      shareOf(area, (other) => colorGap(colorOfCell(other), fieldColor(rough, other)) <= 1.5 * maxStep) > 0.7
-    )
-      for (const other of area) known.add(other);
-  });
-  const kind = grain.tolerance > TEXTURE_TOLERANCE ? 'texture' : 'gradient';
+  const bare = [...known];
+  // Backdrop that shows only between strokes is read from the samples that match the cell beside it.
+  if (!isTexture)
+    flood(
+      bare,
+      grid,
+      (cell, from) => {
+        if (known.has(cell) || (isCalm(cell) && colorGap(colorOfCell(cell), colorOfCell(from)) > maxStep))
+          return false;
+        const matching = cells[cell]!.samples.filter(
+          (sample) => colorGap(sample, colorOfCell(from)) <= maxStep + usualRoughness,
+        );
+        if (matching.length < MIN_BARE_SAMPLES) return false;
+        cells[cell]!.color = medianColor(matching);
+        known.add(cell);
+        return true;
+      },
+      6,
+    );
+  const filled = fillField(grid, known);
+  const field = isTexture ? blurField(filled, 2) : filled;
+  const grain = grainAround(bare, (cell) => fieldColor(field, cell));
   // What lies under the artwork is only an estimate.
-  grain.tolerance += 3;
-  return { kind, color, borderShare, grain, paint: () => paintField(fillField(grid, known), image) };
+  grain.tolerance += 2;
+  // Faint marks that run off the border in many places, like a notebook's rules, are part of the backdrop.
+  const faintMarks = border
+    .map((cell) =>
+      Math.max(
+        ...cells[cell]!.samples.map((sample) =>
+          contrastOf(...subtract(sample, fieldColor(field, cell)), grain),
+        ),
+      ),
+    )
+    .filter((contrast) => contrast > grain.tolerance && contrast < MAX_RULE_CONTRAST);
+  if (faintMarks.length > 0.12 * border.length) grain.tolerance = 1.15 * quantile(faintMarks, 0.95);
+  return {
+    kind: isTexture ? 'texture' : 'gradient',
+    color,
+    borderShare,
+    grain,
+    paint: () => paintField(field, image),
+  };
 }

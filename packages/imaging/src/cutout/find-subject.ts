@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import type { Field } from './field';
-import type { Raster } from './raster';
+import type { RgbPicture } from './raster';
 
 /** U²-Netp takes a square of this side, scaled by ImageNet's mean and deviation. */
 const SIDE = 320;
@@ -31,21 +31,12 @@ async function loadModel() {
 
 let model: ReturnType<typeof loadModel> | undefined;
 
-/** The picture's red, green and blue at another size. */
-export const resizeToRgb = (
-  { data, width, height }: Raster,
-  toWidth: number,
-  toHeight: number,
-): Promise<Buffer> =>
-  sharp(data, { raw: { width, height, channels: 4, premultiplied: true }, limitInputPixels: false })
-    .resize(toWidth, toHeight, { fit: 'fill' })
-    .removeAlpha()
+/** How likely each part of a photograph is to be its subject, from 0 to 1. */
+export async function findSubject({ rgb: pixels, width, height }: RgbPicture): Promise<Field> {
+  const rgb = await sharp(pixels, { raw: { width, height, channels: 3 } })
+    .resize(SIDE, SIDE, { fit: 'fill' })
     .raw()
     .toBuffer();
-
-/** How likely each part of a photograph is to be its subject, from 0 to 1. */
-export async function findSubject(image: Raster): Promise<Field> {
-  const rgb = await resizeToRgb(image, SIDE, SIDE);
   const brightest = rgb.reduce((most, value) => Math.max(most, value), 1);
   const planes = new Float32Array(rgb.length);
   for (let c = 0; c < 3; c++)

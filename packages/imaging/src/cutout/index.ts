@@ -7,6 +7,7 @@ import { findBackdrop } from './find-backdrop';
 import { findContentBox } from './find-content-box';
 import { keepInnerWhites } from './keep-inner-whites';
 import { crop, type Raster, uncrop } from './raster';
+import { closeSeams, recoverFlatInk, recoverHiddenSquares, recoverPaleInk } from './recover-pale-ink';
 import { compareWithPlate, separateInk } from './separate-ink';
 
 export type { Mark, Raster };
@@ -25,6 +26,10 @@ function isAlreadyCutOut({ data }: Raster): boolean {
 function cutOutArtwork(image: Raster, backdrop: Backdrop): Raster {
   const scene = compareWithPlate(image, backdrop.paint(), backdrop.grain);
   const ink = separateInk(scene);
+  recoverPaleInk(scene, ink);
+  closeSeams(scene, ink);
+  if (backdrop.kind === 'texture') recoverFlatInk(scene, ink);
+  if (backdrop.squares) recoverHiddenSquares(scene, ink, backdrop.squares);
   keepInnerWhites(scene, backdrop, ink);
   return cutEdges(scene, ink);
 }

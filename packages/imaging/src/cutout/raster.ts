@@ -10,6 +10,11 @@ export interface Size {
   height: number;
 }
 
+/** Three bytes for each pixel. */
+export interface RgbPicture extends Size {
+  rgb: Uint8Array;
+}
+
 export interface Box extends Size {
   left: number;
   top: number;

@@ -52,7 +52,7 @@ export function compareWithPlate(image: Raster, plate: Uint8Array, grain: Grain)
     const r = data[at]! - plate[at]!;
     const g = data[at + 1]! - plate[at + 1]!;
     const b = data[at + 2]! - plate[at + 2]!;
-    if (r | g | b) contrast[i] = Math.min(255, contrastOf(r, g, b, grain.lumaWeight));
+    if (r | g | b) contrast[i] = Math.min(255, contrastOf(r, g, b, grain));
   }
   const blurPx = measureBlur(contrast, image, grain.tolerance + 14);
   return { data, width, height, plate, grain, contrast, blurPx };
