@@ -69,3 +69,18 @@ test('a message that came while the app was closed is shown, once', async ({ pag
   await page.reload();
   await expect.poll(raised).toBe(`Order ${number} is in production;Order ${number} is ready for pickup;`);
 });
+
+test('a reorder says what changed, and missing artwork is replaced on its line', async ({ page, pat }) => {
+  const [{ artworkId }] = (await pat.addTransfer({ widthIn: 6, quantity: 20 })).lines;
+  await pat.addTransfer({ artworkId: (await pat.upload(undefined, 'spare.png')).id });
+  const { number } = await pat.pay();
+  await pat.call('deleteArtwork', { id: artworkId });
+  await page.goto('/orders');
+  await button(page, `Reorder order ${number}`).click();
+  await expect(text(page, 'logo needs your attention')).toBeVisible();
+  await expect(button(page, /^Checkout/)).toBeDisabled();
+  await button(page, 'Replace artwork').click();
+  await button(page, 'Use spare').click();
+  await expect(button(page, /^Checkout · /)).toBeEnabled();
+  expect((await pat.call('getCart')).lines[0]).toMatchObject({ title: 'spare', widthIn: 6, quantity: 20 });
+});

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
-import { completeShippedOrder } from '../src/features/orders';
 import { buyLabel } from '../src/features/shipping';
 import { guest, OHIO, refusal, samplePng } from './callers';
 import { testShop } from './test-shop';
@@ -152,7 +151,6 @@ describe('deleting an account', () => {
     expect(await tablesMentioning([STREET])).toEqual([`orders: ${STREET}`]);
     await buyLabel(shop.shop, open.id, itemIds);
     await owner.call('transitionItems', { itemIds, state: 'shipped', trackingNumber: 'BOX' });
-    await completeShippedOrder(shop.shop, open.id);
 
     const personal = [
       ...Object.values(SECRET),

@@ -48,10 +48,15 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
           {items.slice(0, 2).map((item) => (
             <Thumb key={item.id} url={item.thumbUrl} size={56} />
           ))}
-          <Text variant="caption" numberOfLines={3} grow style={{ marginLeft: 4 }}>
-            {titles.slice(0, 2).join(', ')}
-            {titles.length > 2 ? ` and ${titles.length - 2} more` : ''}
-          </Text>
+          <Box grow style={{ marginLeft: 4 }}>
+            <Text variant="caption" numberOfLines={2}>
+              {titles.slice(0, 2).join(', ')}
+              {titles.length > 2 ? ` and ${titles.length - 2} more` : ''}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {countOf(pieces, 'piece')}
+            </Text>
+          </Box>
         </Box>
       </Tap>
       <Box row gap={8} padX={12} style={{ paddingBottom: 12 }}>
@@ -60,7 +65,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             {formatCents(order.totalCents + order.creditAppliedCents)}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {formatDate(order.createdAt)} · {countOf(pieces, 'piece')}
+            {formatDate(order.createdAt)}
           </Text>
         </Box>
         <ReorderButton order={order} />

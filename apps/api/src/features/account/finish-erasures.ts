@@ -3,7 +3,7 @@ import { addMinutes } from '../../clock';
 import { erasures } from '../../db/schema/account';
 import type { Shop } from '../../shop';
 import { deleteLibrary, purgeArtwork } from '../artwork';
-import { anonymizeOrder, finishedAmong } from '../orders';
+import { anonymizeOrder, completeShippedOrder, finishedAmong } from '../orders';
 import { purgeLabels } from '../shipping';
 
 const BATCH = 200;
@@ -18,7 +18,10 @@ async function erase(
   const own = eq(erasures.userId, userId);
   const waiting = new Set(orderIds);
   for (let start = 0; start < orderIds.length; start += BATCH) {
-    const finished = await finishedAmong(db, orderIds.slice(start, start + BATCH));
+    const batch = orderIds.slice(start, start + BATCH);
+    // Nobody is left to ask for a reprint, so a parcel need not arrive first.
+    for (const id of batch) await completeShippedOrder(shop, id);
+    const finished = await finishedAmong(db, batch);
     await purgeLabels(shop, finished);
     for (const id of finished) {
       await anonymizeOrder(db, id);

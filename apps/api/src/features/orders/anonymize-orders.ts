@@ -13,7 +13,8 @@ const FINISHED: OrderRow['status'][] = ['completed', 'cancelled'];
 
 /** Call it when an order's status changes. */
 export async function eraseIfOwnerless({ jobs }: Shop, tx: Db, { userId, status }: OrderRow): Promise<void> {
-  if (!userId && FINISHED.includes(status)) await jobs.enqueue(tx, finishErasuresJob, undefined);
+  if (!userId && (status === 'shipped' || FINISHED.includes(status)))
+    await jobs.enqueue(tx, finishErasuresJob, undefined);
 }
 
 /** Lists what stays, so that a field which is added later is dropped until someone decides otherwise. */

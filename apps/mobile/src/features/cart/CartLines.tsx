@@ -6,6 +6,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useAction, useQuery } from '../../data/api';
 import { useNavigate } from '../../data/navigation';
 import { Box, Card, IconButton, Notice, Stepper, Text, Thumb } from '../../ui';
+import { LineProblems } from '../../widgets/LineProblems';
+import { ReorderChanges } from '../../widgets/ReorderChanges';
 
 const SAVE_AFTER_MS = 350;
 
@@ -50,9 +52,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           {formatCents(line.totalCents)}
         </Text>
       </Box>
-      {line.problems.map(({ code, message }) => (
-        <Notice key={code} tone="error" message={message} />
-      ))}
+      <LineProblems line={line} />
       {error && <Notice tone="error" message={error.message} />}
       <Box row>
         <Box grow>
@@ -88,6 +88,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
 export function CartLines({ lines }: { lines: CartLine[] }): ReactElement {
   return (
     <Box gap={12}>
+      <ReorderChanges lines={lines} />
       {lines.map((line) => (
         <CartLineCard key={line.id} line={line} />
       ))}
