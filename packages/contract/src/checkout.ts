@@ -1,6 +1,7 @@
 import { FULFILLMENTS } from '@printshop/core';
 import { z } from 'zod';
-import { cents, defineRoutes, id, moment, text } from './route';
+import { postalAddress } from './addresses';
+import { cents, defineRoutes, done, id, listOf, moment, text } from './route';
 
 export const totals = z.object({
   subtotalCents: cents,
@@ -24,6 +25,8 @@ export const quoteRequest = z.object({
   fulfillment: z.enum(FULFILLMENTS),
   addressId: id.nullish(),
   shippingRateId: text(100).nullish(),
+  /** Takes the cheapest rate when the named one is not offered, in place of refusing. */
+  orCheapest: z.boolean().optional(),
   useCredit: z.boolean().default(true),
   poNumber: text(40).nullish(),
   /** Ships with `senderName` as the sender, and with no prices or shop branding. Pickup ignores it. */
@@ -46,7 +49,10 @@ export const quote = totals.extend({
   shippingRateId: z.string().nullable(),
   sameDay: z.boolean(),
   shipDate: z.iso.date(),
+  isTaxExempt: z.boolean(),
   expiresAt: moment,
+  /** For a device whose clock is off. */
+  expiresInSeconds: z.int(),
 });
 export type Quote = z.output<typeof quote>;
 
@@ -54,15 +60,50 @@ export const checkoutStatus = z.object({
   orderId: id,
   status: z.enum(['pending', 'declined', 'paid', 'closed']),
   message: z.string().optional(),
+  /** Set while a pending payment is with the bank, or needs the customer to pass 3-D Secure. */
+  waitingFor: z.enum(['bank', 'customer']).optional(),
   totalCents: cents,
 });
 export type CheckoutStatus = z.output<typeof checkoutStatus>;
 
+export const checkoutDetails = checkoutStatus.extend({
+  ...totals.shape,
+  fulfillment: z.enum(FULFILLMENTS),
+  address: postalAddress.nullable(),
+  shippingMethod: z.string().nullable(),
+  /** These two are what paying now would give. */
+  sameDay: z.boolean(),
+  shipDate: z.iso.date(),
+  quotedShipDate: z.iso.date(),
+});
+export type CheckoutDetails = z.output<typeof checkoutDetails>;
+
+export const PAYMENT_PROVIDERS = ['local', 'stripe'] as const;
+
+export const stripeSheetKeys = z.object({
+  publishableKey: z.string(),
+  clientSecret: z.string(),
+  customerId: z.string(),
+  customerSessionSecret: z.string(),
+  appleMerchantId: z.string().nullable(),
+});
+export type StripeSheetKeys = z.output<typeof stripeSheetKeys>;
+
+export const savedCard = z.object({
+  id: z.string(),
+  brand: z.string(),
+  last4: z.string(),
+  expiryMonth: z.int(),
+  expiryYear: z.int(),
+});
+export type SavedCard = z.output<typeof savedCard>;
+
 export const payment = z.object({
   id: z.string(),
   orderId: id,
-  provider: z.enum(['local']),
+  provider: z.enum(PAYMENT_PROVIDERS),
   amountCents: cents,
+  stripe: stripeSheetKeys.optional(),
 });
 export type Payment = z.output<typeof payment>;
 
@@ -78,7 +119,23 @@ export const TEST_CARDS: readonly { number: string; token: CardToken; outcome: s
 
 const byOrderId = z.object({ orderId: id });
 
+const cardId = text(100, 'Choose a card.');
+
 export const checkoutRoutes = defineRoutes({
+  getCheckoutStart: {
+    method: 'GET',
+    path: '/cart/start',
+    access: 'customer',
+    summary: 'Returns the delivery choices of the last order',
+    reply: z.object({
+      fulfillment: z.enum(FULFILLMENTS),
+      addressId: id.nullable(),
+      shippingRateId: z.string().nullable(),
+      blind: z.boolean(),
+      senderName: z.string().nullable(),
+    }),
+    reads: ['orders'],
+  },
   quoteCart: {
     method: 'POST',
     path: '/cart/quote',
@@ -86,7 +143,7 @@ export const checkoutRoutes = defineRoutes({
     summary: 'Prices the cart with shipping, tax and credit, at the cheapest rate unless one is named',
     input: quoteRequest,
     reply: quote,
-    reads: ['cart', 'addresses', 'me'],
+    reads: ['cart', 'addresses', 'me', 'certificates'],
   },
   beginCheckout: {
     method: 'POST',
@@ -110,8 +167,33 @@ export const checkoutRoutes = defineRoutes({
     access: 'customer',
     demoOnly: true,
     summary: 'Pays with a test card of the local provider',
-    input: byOrderId.extend({ cardToken: z.enum(CARD_TOKENS) }),
+    input: byOrderId.extend({ cardToken: z.enum(CARD_TOKENS), saveCard: z.boolean().optional() }),
     reply: checkoutStatus,
+  },
+  payWithSavedCard: {
+    method: 'POST',
+    path: '/checkouts/:orderId/saved-card',
+    access: 'customer',
+    summary: 'Pays with a card that the provider keeps',
+    input: byOrderId.extend({ cardId }),
+    reply: checkoutStatus,
+  },
+  listCards: {
+    method: 'GET',
+    path: '/cards',
+    access: 'customer',
+    summary: 'Lists saved cards, newest first',
+    reply: listOf(savedCard),
+    reads: ['cards'],
+  },
+  removeCard: {
+    method: 'DELETE',
+    path: '/cards/:cardId',
+    access: 'customer',
+    summary: 'Has the provider forget a card',
+    input: z.object({ cardId }),
+    reply: done,
+    changes: ['cards'],
   },
   getCheckout: {
     method: 'GET',
@@ -119,6 +201,6 @@ export const checkoutRoutes = defineRoutes({
     access: 'customer',
     summary: 'Asks how the payment stands, and makes the order once it has succeeded',
     input: byOrderId,
-    reply: checkoutStatus,
+    reply: checkoutDetails,
   },
 });

@@ -1,10 +1,29 @@
 import { z } from 'zod';
-import { cents, defineRoutes, id, text } from './route';
+import { cents, defineRoutes, id, listOf, moment, page, text } from './route';
 
 export const balance = z.object({ storeCreditCents: cents, cashbackCents: cents, balanceCents: cents });
 export type Balance = z.output<typeof balance>;
 
+export const creditEntry = z.object({
+  id,
+  label: z.enum(['storeCredit', 'cashback']),
+  amountCents: z.int(),
+  reason: z.string(),
+  orderId: id.nullable(),
+  createdAt: moment,
+});
+export type CreditEntry = z.output<typeof creditEntry>;
+
 export const creditRoutes = defineRoutes({
+  listCredit: {
+    method: 'GET',
+    path: '/credit',
+    access: 'customer',
+    summary: 'Lists store credit and cashback earned and spent, newest first',
+    input: z.object({ page }),
+    reply: listOf(creditEntry),
+    reads: ['me'],
+  },
   grantCredit: {
     method: 'POST',
     path: '/staff/customers/:id/credit',

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { cents, moment, primaryId } from '../columns';
 import { ownerId } from './users';
 
@@ -8,6 +8,7 @@ export const creditEntries = pgTable(
   'credit_entries',
   {
     id: primaryId(),
+    position: bigserial({ mode: 'number' }),
     userId: ownerId(),
     label: text({ enum: ['storeCredit', 'cashback'] }).notNull(),
     amountCents: cents(),
@@ -15,7 +16,7 @@ export const creditEntries = pgTable(
     orderId: uuid(),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [index().on(table.userId, table.position)],
 );
 
 /** The ledger's sums, kept so that the database itself refuses an overdraft. */

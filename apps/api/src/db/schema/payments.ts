@@ -1,6 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { cents, createdAt, moment, primaryId } from '../columns';
+import { ownerId } from './users';
+
+/** The payment provider's id for a customer. The provider keeps their cards under it. */
+export const payers = pgTable('payers', { userId: ownerId().primaryKey(), customerId: text().notNull().unique() });
+
+export const cardDeclines = pgTable(
+  'card_declines',
+  { attemptId: text().primaryKey(), userId: ownerId(), at: createdAt() },
+  (table) => [index().on(table.userId)],
+);
 
 /** Money on its way back to a card. The row comes first, and a job takes it to the provider. */
 export const cardRefunds = pgTable(

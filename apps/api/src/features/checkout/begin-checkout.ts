@@ -8,7 +8,7 @@ import type { Shop } from '../../shop';
 import { lockCart } from '../cart';
 import { holdStock } from '../catalog';
 import { holdCredit } from '../credit';
-import { closeCheckout } from './close-checkout';
+import { closeOrRefuse } from './close-checkout';
 import { quoteCart } from './quote-cart';
 import { fingerprintOf, readBasis } from './read-basis';
 import { type Checkout, readCheckout, readOpenCheckout } from './read-checkout';
@@ -35,7 +35,8 @@ async function tryToBegin(tx: Tx, now: Date, userId: string, quoteId: string): P
   if (basis.fingerprint !== quote.fingerprint) return { outdated: quote, code: 'quote_changed' };
 
   const { sale } = quote;
-  const fingerprint = fingerprintOf([quote.fingerprint, cartVersion, sale]);
+  // Each quote has a tax calculation of its own, which does not make it another sale.
+  const fingerprint = fingerprintOf([quote.fingerprint, cartVersion, { ...sale, taxBasis: null }]);
   let checkout = await readOpenCheckout(tx, userId);
   if (checkout && (checkout.fingerprint !== fingerprint || checkout.expiresAt <= now))
     return { inTheWay: checkout };
@@ -67,13 +68,9 @@ export async function beginCheckout(shop: Shop, userId: string, quoteId: string)
   const outcome = await shop.db.transaction((tx) => tryToBegin(tx, shop.clock.now(), userId, quoteId));
   if ('begun' in outcome) return settleCheckout(shop, outcome.begun);
   if ('outdated' in outcome) {
-    const quote = await quoteCart(shop, userId, { ...outcome.outdated.request, shippingRateId: null });
+    const quote = await quoteCart(shop, userId, { ...outcome.outdated.request, orCheapest: true });
     throw new ApiError(outcome.code, OUTDATED[outcome.code], { quote });
   }
-  if (!(await closeCheckout(shop, outcome.inTheWay)))
-    throw new ApiError(
-      'payment_in_progress',
-      'An earlier payment is still going through. Wait for it to finish.',
-    );
+  await closeOrRefuse(shop, outcome.inTheWay);
   return beginCheckout(shop, userId, quoteId);
 }

@@ -1,30 +1,52 @@
 import type { Payment } from '@printshop/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../api-error';
+import { prepared } from '../../db/prepared';
 import { checkouts } from '../../db/schema/checkout';
 import type { Shop } from '../../shop';
+import { ensurePayer, refuseIfPaused } from '../payments';
 import { type Checkout, isStale } from './read-checkout';
 
 const closed = (): ApiError =>
   new ApiError('checkout_closed', 'Your cart changed or the checkout timed out. Check out again.');
 
-export async function createPayment({ db, clock, payments }: Shop, checkout: Checkout): Promise<Payment> {
-  const { id: orderId, status, paymentId, sale } = checkout;
-  const amountCents = sale.totals.totalCents;
-  const record = { orderId, provider: payments.name, amountCents };
-  // A total of zero is paid from the start, and has no payment at the provider.
-  if (status === 'paid') return { ...record, id: paymentId ?? 'credit' };
-  if (status === 'closed' || (await isStale(db, clock.now(), checkout))) throw closed();
-  if (paymentId) return { ...record, id: paymentId };
+export const isOwnPayment = ({ signer }: Shop, { checkoutId, seal }: { checkoutId: string; seal: string }): boolean =>
+  signer.verify('payment', checkoutId, seal);
 
-  const { id } = await payments.create(orderId, amountCents);
-  // The id is stored before anyone can pay it, so money never arrives for a payment that we do not know.
-  const stored = await db
+const storeFirstPayment = prepared((db) =>
+  db
     .update(checkouts)
-    .set({ paymentId: id })
-    .where(and(eq(checkouts.id, orderId), eq(checkouts.status, 'open')))
-    .returning({ id: checkouts.id });
-  if (stored.length > 0) return { ...record, id };
-  if ((await payments.cancel(id)).status === 'succeeded') return { ...record, id };
-  throw closed();
+    .set({ paymentId: sql`coalesce(${checkouts.paymentId}, ${sql.placeholder('paymentId')})` })
+    .where(and(eq(checkouts.id, sql.placeholder('id')), sql`${checkouts.status} <> 'closed'`))
+    .returning({ paymentId: checkouts.paymentId }),
+);
+
+/** The id of an unpaid checkout's one payment, made on first use. Refuses one that may no longer be paid. */
+export async function payableId(shop: Shop, checkout: Checkout): Promise<string> {
+  const { id, userId, status, sale } = checkout;
+  await refuseIfPaused(shop, userId);
+  if (status === 'closed' || (await isStale(shop.db, shop.clock.now(), checkout))) throw closed();
+  if (checkout.paymentId) return checkout.paymentId;
+
+  const made = await shop.payments.create({
+    checkoutId: id,
+    amountCents: sale.totals.totalCents,
+    customerId: await ensurePayer(shop, userId),
+    seal: shop.signer.sign('payment', id),
+  });
+  // The id is stored before anyone can pay it, so money never arrives for a payment that we do not know.
+  const [stored] = await storeFirstPayment(shop.db, { id, paymentId: made.id });
+  if (stored?.paymentId !== made.id) await shop.payments.cancel(made.id);
+  if (!stored?.paymentId) throw closed();
+  return stored.paymentId;
+}
+
+export async function createPayment(shop: Shop, checkout: Checkout): Promise<Payment> {
+  const { payments } = shop;
+  const { totalCents: amountCents } = checkout.sale.totals;
+  const record = { orderId: checkout.id, provider: payments.name, amountCents };
+  // A total of zero is paid from the start, and has no payment at the provider.
+  if (checkout.status === 'paid' || amountCents === 0) return { ...record, id: checkout.paymentId ?? 'credit' };
+  const id = await payableId(shop, checkout);
+  return { ...record, id, stripe: await payments.sheetKeys?.(id, await ensurePayer(shop, checkout.userId)) };
 }

@@ -4,11 +4,12 @@ import { sum } from '@printshop/core';
 import { type ShipPromise, shipPromise } from '@printshop/core/calendar';
 import { ApiError, invalidField } from '../../api-error';
 import type { Db } from '../../db/database';
-import type { SaleLine } from '../../db/sale';
+import type { CertificateCopy, SaleLine } from '../../db/sale';
 import { priceCart } from '../cart';
 import { readBalance } from '../credit';
 import { vipPercent } from '../membership';
 import { readSettings, type Settings } from '../settings';
+import { shopDay, validCertificate } from '../tax';
 import { readAddress } from '../users';
 
 /** All of our own data that a quote depends on. While its fingerprint holds, so does the quote. */
@@ -16,6 +17,7 @@ export interface Basis {
   settings: Settings;
   lines: SaleLine[];
   address: PostalAddress | null;
+  certificate: CertificateCopy | null;
   vipPercent: number | null;
   creditCents: number;
   leadDays: number;
@@ -53,14 +55,17 @@ export async function readBasis(db: Db, now: Date, userId: string, request: Quot
     throw invalidField('senderName', 'Enter the name to show as the sender.');
 
   const leadDays = leadDaysOf(lines, settings);
+  const address = fulfillment === 'ship' && addressId ? await readAddress(db, userId, addressId) : null;
+  const { state } = address ?? settings.address;
   const facts = {
     lines,
-    address: fulfillment === 'ship' && addressId ? await readAddress(db, userId, addressId) : null,
+    address,
+    certificate: await validCertificate(db, { userId, state, today: shopDay(now, settings.calendar.timeZone) }),
     vipPercent: await vipPercent(db, settings, userId),
     creditCents: useCredit ? (await readBalance(db, userId)).balanceCents : 0,
     leadDays,
     promise: shipPromise(settings.calendar, now, leadDays),
   };
-  const { handling, flatRates, taxTable, address: origin } = settings;
-  return { ...facts, settings, fingerprint: fingerprintOf([facts, handling, flatRates, taxTable, origin]) };
+  const { handling, flatRates, taxTable, cashbackPercent, address: origin } = settings;
+  return { ...facts, settings, fingerprint: fingerprintOf([facts, handling, flatRates, taxTable, cashbackPercent, origin]) };
 }

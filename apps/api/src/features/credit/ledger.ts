@@ -1,5 +1,5 @@
-import type { Balance } from '@printshop/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { type Balance, PAGE_SIZE, type Reply } from '@printshop/contract';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../api-error';
 import type { Db, Tx } from '../../db/database';
 import { creditBalances as balances, creditEntries } from '../../db/schema/credit';
@@ -13,6 +13,23 @@ export async function readBalance(db: Db, userId: string): Promise<Balance> {
   const [row] = await db.select().from(balances).where(eq(balances.userId, userId));
   const { storeCreditCents = 0, cashbackCents = 0 } = row ?? {};
   return { storeCreditCents, cashbackCents, balanceCents: storeCreditCents + cashbackCents };
+}
+
+/** Newest first. */
+export async function listCredit(db: Db, userId: string, page: number): Promise<Reply<'listCredit'>> {
+  const { id, label, amountCents, reason, orderId, createdAt, position } = creditEntries;
+  const own = eq(creditEntries.userId, userId);
+  const rows = await db
+    .select({ id, label, amountCents, reason, orderId, createdAt })
+    .from(creditEntries)
+    .where(own)
+    .orderBy(desc(position))
+    .limit(PAGE_SIZE)
+    .offset((page - 1) * PAGE_SIZE);
+  return {
+    items: rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    total: await db.$count(creditEntries, own),
+  };
 }
 
 /** Appends an entry of either sign. Refuses to take more than is there and unheld. */

@@ -5,9 +5,10 @@ import { found } from '../../api-error';
 import { users } from '../../db/schema/users';
 import { type Handler, handle } from '../../http/handle';
 import { notify } from '../notifications';
-import { addCredit, readBalance } from './ledger';
+import { addCredit, listCredit, readBalance } from './ledger';
 
 export const handlers: Handler[] = [
+  handle('listCredit', ({ db }, { userId, input }) => listCredit(db, userId, input.page)),
   handle('grantCredit', (shop, { input: { id: userId, amountCents, reason } }) =>
     shop.db.transaction(async (tx) => {
       found((await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)))[0], 'customer');

@@ -1,1 +1,1 @@
-export { setMembership, vipPercent } from './membership';
+export { endMembership, setMembership, syncMembership, vipPercent } from './membership';

@@ -1,2 +1,4 @@
 export { dismissPaymentAlert, listPaymentAlerts, type PaymentAlert, raiseAlert } from './alerts';
-export { cardRefundJob, refundCard, retryPaymentAlert } from './refund-card';
+export { countDecline, isPaused, refuseIfPaused } from './declines';
+export { ensurePayer, findPayer, forgetPayer, readCard, userOfPayer } from './payers';
+export { refundCard, retryPaymentAlert, sendCardRefund } from './refund-card';

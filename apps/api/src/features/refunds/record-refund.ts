@@ -9,6 +9,7 @@ import type { Shop } from '../../shop';
 import { addCredit, takeCashbackBack } from '../credit';
 import type { OrderRow } from '../orders';
 import { refundCard } from '../payments';
+import { reportTaxLater } from '../tax';
 
 export type ItemRow = typeof orderItems.$inferSelect;
 export type RefundRow = typeof refunds.$inferSelect;
@@ -80,6 +81,7 @@ export async function recordRefund(
   await tx.insert(refunds).values(refund);
   if (fresh.length > 0)
     await tx.insert(refundedItems).values(freshIds.map((itemId) => ({ itemId, refundId: refund.id })));
+  await reportTaxLater(shop, tx, orderId);
   if (userId)
     await addCredit(tx, {
       userId,

@@ -35,4 +35,6 @@ export interface ShippingProvider {
     shipment: Shipment,
     choose: (rates: ShippingRate[]) => ShippingRate,
   ): Promise<BoughtLabel>;
+  /** Undefined when the signature is wrong. */
+  readEvent?(rawBody: string, signature: string): { id: string; deliveredTrackingNumber: string | null } | undefined;
 }

@@ -1,83 +1,73 @@
-import type { Cart, QuoteRequest } from '@printshop/contract';
+import type { Query } from '@printshop/client';
+import type { Cart } from '@printshop/contract';
 import { formatCents } from '@printshop/core';
-import Lock from 'lucide-react-native/icons/lock';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
-import { useAction, useQuery } from '../../data/api';
-import { useDraft } from '../../data/drafts';
-import { useNavigate, useOpenTab } from '../../data/navigation';
-import { Button, Card, EmptyState, Notice, Text } from '../../ui';
+import { useQuery } from '../../data/api';
+import { useOffline } from '../../data/connection';
+import { useOpenTab } from '../../data/navigation';
+import { Button, Card, EmptyState } from '../../ui';
 import { Pending } from '../../widgets/Pending';
+import { ReorderChanges } from '../../widgets/ReorderChanges';
 import { Screen } from '../../widgets/Screen';
 import { AmountRow, TotalsCard } from '../../widgets/TotalsCard';
 import { CartLines } from './CartLines';
+import { CheckoutBar } from './CheckoutBar';
 import { DeliverySection } from './DeliverySection';
+import { OrderOptions } from './OrderOptions';
+import { type Delivery, useDelivery } from './use-delivery';
+import { useQuote } from './use-quote';
 
-function FullCart({ cart }: { cart: Cart }): ReactElement {
-  const navigation = useNavigate();
+function blockerOf({ lines }: Cart, { request }: Delivery, isOffline: boolean): string | undefined {
+  if (isOffline) return "You're offline. Connect to get a total and check out.";
+  if (lines.some((line) => line.problems.length > 0)) return 'Fix or remove the flagged lines to check out.';
+  if (request.fulfillment === 'ship' && !request.addressId) return 'Add an address, or choose pickup.';
+  return undefined;
+}
+
+function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElement {
   const openTab = useOpenTab();
-  const addresses = useQuery('listAddresses').data?.items ?? [];
-  const [draft, change] = useDraft<QuoteRequest>('delivery', {
-    fulfillment: 'ship',
-    useCredit: true,
-    blind: false,
-  });
-  const request = {
-    ...draft,
-    addressId: (addresses.find(({ id }) => id === draft.addressId) ?? addresses[0])?.id,
-  };
-  const hasProblem = cart.lines.some((line) => line.problems.length > 0);
-  const lacksAddress = request.fulfillment === 'ship' && !request.addressId;
-  const blocker = hasProblem
-    ? 'Fix or remove the flagged lines to check out.'
-    : lacksAddress
-      ? 'Add an address, or choose pickup.'
-      : null;
-
-  const quoting = useQuery('quoteCart', request, { skip: blocker !== null, refetchOnMountOrArgChange: true });
-  const quote = quoting.error ? undefined : quoting.data;
-  const [begin, beginning] = useAction('beginCheckout');
-  async function checkOut(quoteId: string): Promise<void> {
-    const { orderId } = await begin({ quoteId });
-    navigation.navigate('Payment', { orderId });
-  }
+  const { lines, subtotalCents } = cart.data;
+  const { loading, ...delivery } = useDelivery();
+  const isOffline = useOffline();
+  const isLoading = loading.length > 0 && !isOffline;
+  const blocker = isLoading ? undefined : blockerOf(cart.data, delivery, isOffline);
+  const { query, quote, change } = useQuote(cart, delivery.request, isLoading || blocker !== undefined);
+  const hasBlanks = lines.some((line) => line.kind === 'blank');
 
   return (
     <Screen
       title="Cart"
       actions={null}
       aside={
-        <>
-          <DeliverySection request={request} addresses={addresses} quote={quote} onChange={change} />
-          {quote && <TotalsCard totals={quote} />}
-          {!quote && blocker === null && <Pending of={[quoting]} heights={[200]} />}
-          {blocker !== null && (
-            <Card>
-              <AmountRow label="Subtotal" amount={formatCents(cart.subtotalCents)} />
-            </Card>
-          )}
-        </>
+        isLoading ? (
+          <Pending of={loading} heights={[160, 200]} />
+        ) : (
+          <>
+            <DeliverySection delivery={delivery} quote={quote} hasBlanks={hasBlanks} />
+            {!quote && blocker === undefined && <Pending of={[query]} heights={[200]} />}
+            <OrderOptions delivery={delivery} quote={quote} />
+            {quote ? (
+              <TotalsCard totals={quote} />
+            ) : (
+              <Card>
+                <AmountRow label="Subtotal" amount={formatCents(subtotalCents)} />
+              </Card>
+            )}
+          </>
+        )
       }
       footer={
-        <>
-          {beginning.error && <Notice tone="warning" message={beginning.error.message} />}
-          {blocker !== null && (
-            <Text variant="caption" tone="secondary" align="center">
-              {blocker}
-            </Text>
-          )}
-          <Button
-            kind="primary"
-            icon={Lock}
-            label={quote ? `Checkout · ${formatCents(quote.totalCents)}` : 'Checkout'}
-            disabled={!quote || quoting.isFetching}
-            busy={beginning.isRunning}
-            onPress={() => quote && checkOut(quote.quoteId).catch(quoting.refetch)}
-          />
-        </>
+        <CheckoutBar
+          quote={quote}
+          isQuoting={query.isFetching}
+          blocker={blocker ?? (query.error && 'There is no total yet. See why under Delivery.')}
+          change={change}
+        />
       }
     >
-      <CartLines lines={cart.lines} />
+      <ReorderChanges lines={lines} />
+      <CartLines lines={lines} />
       <Button kind="quiet" label="Add something else" onPress={() => openTab('Home')} />
     </Screen>
   );
@@ -86,7 +76,7 @@ function FullCart({ cart }: { cart: Cart }): ReactElement {
 export default function CartScreen(): ReactElement {
   const cart = useQuery('getCart');
   const openTab = useOpenTab();
-  if (cart.data?.lines.length) return <FullCart cart={cart.data} />;
+  if (cart.data?.lines.length) return <FullCart cart={{ ...cart, data: cart.data }} />;
   return (
     <Screen title="Cart" actions={null}>
       {cart.data && !cart.isFetching ? (

@@ -1,11 +1,12 @@
-import { type Address, formatAddress, type Quote, type QuoteRequest } from '@printshop/contract';
+import { formatAddress, type Quote } from '@printshop/contract';
 import { formatCents } from '@printshop/core';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useQuery } from '../../data/api';
-import { countOf, formatClock, formatShopDay } from '../../data/format';
-import { Box, Button, ChoiceRow, Section, Segmented, Text } from '../../ui';
-import { AddressSheet } from '../../widgets/AddressSheet';
+import { countOf, formatClock } from '../../data/format';
+import { Box, ChoiceRow, Section, Segmented, Text } from '../../ui';
+import { promiseWords } from '../../widgets/promise-words';
+import { AddressChoice } from './AddressChoice';
+import type { Delivery } from './use-delivery';
 
 const WAYS = [
   { value: 'ship', label: 'Ship' },
@@ -13,76 +14,58 @@ const WAYS = [
 ] as const;
 
 interface Props {
-  request: QuoteRequest;
-  addresses: Address[];
+  delivery: Delivery;
   quote: Quote | undefined;
-  onChange: (changes: Partial<QuoteRequest>) => void;
+  hasBlanks: boolean;
 }
 
-export function DeliverySection({ request, addresses, quote, onChange }: Props): ReactElement {
+export function DeliverySection({ delivery, quote, hasBlanks }: Props): ReactElement {
   const shop = useQuery('getShop').data;
-  const [isAdding, setAdding] = useState(false);
-  const isPickup = request.fulfillment === 'pickup';
-  function choose({ id }: Address): void {
-    setAdding(false);
-    onChange({ addressId: id, shippingRateId: null });
-  }
+  const { request, change } = delivery;
+  const { fulfillment } = request;
+  const flatCents = shop && Math.min(...shop.flatRates.map((rate) => rate.priceCents));
   return (
     <Section title="Delivery">
-      <Segmented
-        label="Delivery"
-        options={WAYS}
-        value={request.fulfillment}
-        onChange={(fulfillment) => onChange({ fulfillment })}
-      />
+      <Segmented label="Delivery" options={WAYS} value={fulfillment} onChange={(way) => change({ fulfillment: way })} />
       {quote && (
         <Text variant="strong" tone={quote.sameDay ? 'success' : 'text'}>
-          {isPickup ? 'Ready' : 'Ships'} {quote.sameDay ? 'today, ' : ''}
-          {formatShopDay(quote.shipDate)}
+          {promiseWords({ ...quote, fulfillment })}
         </Text>
       )}
-      {isPickup && shop && (
+      {fulfillment === 'pickup' && shop && (
         <Text variant="caption" tone="secondary">
-          {formatAddress(shop.address)}. Open {formatClock(shop.pickupHours.opens)} to{' '}
-          {formatClock(shop.pickupHours.closes)}.
+          {formatAddress(shop.address)}. Open {formatClock(shop.pickupHours.opens)} to {formatClock(shop.pickupHours.closes)}.
         </Text>
       )}
-      {!isPickup && (
+      {fulfillment === 'ship' && (
         <>
-          <Box role="radiogroup" aria-label="Address" gap={8}>
-            {addresses.map((address) => (
-              <ChoiceRow
-                key={address.id}
-                label={address.name}
-                detail={formatAddress(address)}
-                selected={address.id === request.addressId}
-                onPress={() => choose(address)}
-              />
-            ))}
-          </Box>
-          <Button
-            kind={addresses.length > 0 ? 'quiet' : 'secondary'}
-            icon={Plus}
-            label="Add an address"
-            onPress={() => setAdding(true)}
-          />
-          <Box role="radiogroup" aria-label="Shipping rate" gap={8}>
-            {quote?.shippingRates.map(({ id, name, priceCents, deliveryDays }) => (
-              <ChoiceRow
-                key={id}
-                label={name}
-                detail={
-                  deliveryDays ? `About ${countOf(deliveryDays, 'business day')} in transit` : undefined
-                }
-                price={formatCents(priceCents)}
-                selected={id === quote.shippingRateId}
-                onPress={() => onChange({ shippingRateId: id })}
-              />
-            ))}
-          </Box>
+          {!request.addressId && flatCents !== undefined && (
+            <Text variant="caption" tone="secondary">
+              {hasBlanks
+                ? 'Blanks ship at live carrier rates. Add an address to see them.'
+                : `Transfers ship anywhere in the US at a flat rate of ${formatCents(flatCents)}.`}
+            </Text>
+          )}
+          <AddressChoice {...delivery} />
+          {quote && quote.shippingRates.length > 0 && (
+            <Box role="radiogroup" aria-label="Shipping rate" gap={8}>
+              <Text variant="label" tone="secondary">
+                {hasBlanks ? 'Live carrier rates' : 'Flat rates for transfers'}
+              </Text>
+              {quote.shippingRates.map(({ id, name, priceCents, deliveryDays }) => (
+                <ChoiceRow
+                  key={id}
+                  label={name}
+                  detail={deliveryDays ? `About ${countOf(deliveryDays, 'business day')} in transit` : undefined}
+                  price={formatCents(priceCents)}
+                  selected={id === quote.shippingRateId}
+                  onPress={() => change({ shippingRateId: id })}
+                />
+              ))}
+            </Box>
+          )}
         </>
       )}
-      {isAdding && <AddressSheet onSaved={choose} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

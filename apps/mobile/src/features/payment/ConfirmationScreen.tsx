@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useEffect } from 'react';
 import { useQuery } from '../../data/api';
-import { formatShopDay } from '../../data/format';
 import { useNavigate, useOpenTab, useParams } from '../../data/navigation';
 import { localNotifications } from '../../platform/local-notifications';
 import { Box, Button, Icon, Text, Thumb } from '../../ui';
 import { Pending } from '../../widgets/Pending';
+import { promiseWords } from '../../widgets/promise-words';
 import { Screen } from '../../widgets/Screen';
 import { TotalsCard } from '../../widgets/TotalsCard';
 
@@ -29,8 +29,10 @@ export default function ConfirmationScreen(): ReactElement {
               Order {order.number}
             </Text>
             <Text align="center" tone="secondary">
-              {order.fulfillment === 'pickup' ? 'Ready for pickup' : 'Ships'} {order.sameDay ? 'today, ' : ''}
-              {formatShopDay(order.shipDate)}
+              {promiseWords(order)}
+            </Text>
+            <Text variant="caption" align="center" tone="secondary">
+              {order.poNumber === null ? '' : `PO ${order.poNumber}. `}A receipt is on its way to your email.
             </Text>
             <Box row wrap gap={8} justify="center">
               {order.items.slice(0, 8).map((item) => (

@@ -5,6 +5,8 @@ declare module '../../data/navigation' {
   interface Screens {
     Payment: { orderId: string };
     Confirmation: { orderId: string };
+    Cards: undefined;
+    Certificates: undefined;
   }
 }
 
@@ -14,6 +16,18 @@ export const paymentScreens: ScreenTable = {
     title: 'Payment',
     needsSignIn: 'Sign in to finish paying.',
     component: lazy(() => import('./PaymentScreen')),
+  },
+  Cards: {
+    path: 'cards',
+    title: 'Saved cards',
+    needsSignIn: 'Sign in to see your saved cards.',
+    component: lazy(() => import('./CardsScreen')),
+  },
+  Certificates: {
+    path: 'certificates',
+    title: 'Resale certificates',
+    needsSignIn: 'Sign in to add a resale certificate.',
+    component: lazy(() => import('./CertificatesScreen')),
   },
   Confirmation: {
     path: 'thanks/:orderId',

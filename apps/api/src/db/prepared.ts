@@ -1,0 +1,25 @@
+import type { Db } from './database';
+
+interface Statement<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+let count = 0;
+
+/**
+ * For the queries of the busiest routes, where building the SQL costs more than running it.
+ * The query is built and planned once for each connection. Its `sql.placeholder`s take the values.
+ */
+export function prepared<Result>(
+  build: (db: Db) => { prepare(name: string): Statement<Result> },
+): (db: Db, values?: Record<string, unknown>) => Promise<Result> {
+  const name = `prepared_${count++}`;
+  const byConnection = new WeakMap<object, Statement<Result>>();
+  return (db, values = {}) => {
+    // Drizzle ties a statement to the pool, or to the connection that a transaction runs on.
+    const { client } = db._.session as unknown as { client: object };
+    const statement = byConnection.get(client) ?? build(db).prepare(name);
+    byConnection.set(client, statement);
+    return statement.execute(values);
+  };
+}

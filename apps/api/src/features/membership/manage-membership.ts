@@ -1,0 +1,76 @@
+import type { Membership, ParsedInput } from '@printshop/contract';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { ApiError, invalidField } from '../../api-error';
+import { publicUrl } from '../../config';
+import { only } from '../../db/database';
+import { cashbackAwards } from '../../db/schema/credit';
+import { orders } from '../../db/schema/orders';
+import type { Shop } from '../../shop';
+import { ensurePayer } from '../payments';
+import { readSettings } from '../settings';
+import { endMembership, readMembership, syncMembership } from './membership';
+
+const vipPage = ({ config }: Shop): string => `${publicUrl(config)}/vip`;
+
+export async function describeMembership(shop: Shop, userId: string, recheck = false): Promise<Membership> {
+  const { db, clock, payments } = shop;
+  const known = await readMembership(db, userId);
+  const isDue = known?.periodEndsAt && known.periodEndsAt <= clock.now();
+  if (recheck || isDue) await syncMembership(shop, userId);
+  const member = recheck || isDue ? await readMembership(db, userId) : known;
+
+  const { feeCents } = (await readSettings(db)).handling;
+  const waived = sql`case when ${orders.priority} and ${orders.handlingCents} = 0 then ${feeCents} else 0 end`;
+  const totals = only(
+    await db
+      .select({
+        savedCents: sql`coalesce(sum(${orders.discountCents} + ${waived}), 0)`.mapWith(Number),
+        cashbackEarnedCents: sql`coalesce(sum(${cashbackAwards.amountCents}), 0)`.mapWith(Number),
+      })
+      .from(orders)
+      .leftJoin(cashbackAwards, eq(cashbackAwards.orderId, orders.id))
+      .where(and(eq(orders.userId, userId), ne(orders.status, 'cancelled'))),
+  );
+  return {
+    status: member?.status ?? 'none',
+    tierId: member?.tierId ?? null,
+    periodEndsAt: member?.periodEndsAt?.toISOString() ?? null,
+    isEnding: member?.isEnding ?? false,
+    ...totals,
+    provider: payments.name,
+  };
+}
+
+/** Returns the page to pay on, or null when the change is made. */
+export async function joinVip(
+  shop: Shop,
+  userId: string,
+  { tierId, cardToken }: ParsedInput<'joinVip'>,
+): Promise<string | null> {
+  const { subscriptions } = shop.payments;
+  const tier = (await readSettings(shop.db)).vipTiers.find(({ id }) => id === tierId);
+  if (!tier) throw invalidField('tierId', 'The shop does not offer that tier.');
+  const customerId = await ensurePayer(shop, userId);
+  const current = await subscriptions.read(customerId);
+  let url: string | null = null;
+  if (current?.status === 'active') {
+    await subscriptions.change(current.id, { isEnding: false, ...(current.tierId !== tierId && { tier }) });
+  } else {
+    // The provider would go on collecting the unpaid one beside the new one.
+    if (current?.status === 'unpaid') await subscriptions.end(current.id);
+    url = await subscriptions.start(customerId, tier, vipPage(shop), cardToken);
+  }
+  await syncMembership(shop, userId);
+  return url;
+}
+
+export async function cancelVip(shop: Shop, userId: string): Promise<Membership> {
+  const member = await readMembership(shop.db, userId);
+  if (member?.status !== 'active') throw new ApiError('wrong_state', 'You have no membership to cancel.');
+  if (member.subscriptionId) await shop.payments.subscriptions.change(member.subscriptionId, { isEnding: true });
+  else await endMembership(shop, userId);
+  return describeMembership(shop, userId, true);
+}
+
+export const openBilling = async (shop: Shop, userId: string): Promise<string | null> =>
+  shop.payments.subscriptions.billingPage(await ensurePayer(shop, userId), vipPage(shop));

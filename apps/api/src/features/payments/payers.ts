@@ -1,0 +1,51 @@
+import type { SavedCard } from '@printshop/contract';
+import { eq } from 'drizzle-orm';
+import { found } from '../../api-error';
+import { type Db, only } from '../../db/database';
+import { payers } from '../../db/schema/payments';
+import { users } from '../../db/schema/users';
+import type { Shop } from '../../shop';
+
+/** The provider's id for a customer, if it has met them. */
+export async function findPayer({ db, payments }: Shop, userId: string): Promise<string | undefined> {
+  if (!payments.customers) return userId;
+  return (await db.select().from(payers).where(eq(payers.userId, userId)))[0]?.customerId;
+}
+
+/** The provider's id for a customer, made on first use. */
+export async function ensurePayer(shop: Shop, userId: string): Promise<string> {
+  const { db, payments } = shop;
+  const known = await findPayer(shop, userId);
+  if (known || !payments.customers) return known as string;
+  const [user] = await db.select({ id: users.id, email: users.email }).from(users).where(eq(users.id, userId));
+  const made = await payments.customers.create(found(user, 'account'));
+  const { customerId } = only(
+    await db
+      .insert(payers)
+      .values({ userId, customerId: made })
+      .onConflictDoUpdate({ target: payers.userId, set: { userId } })
+      .returning(),
+  );
+  // Another request got there first.
+  if (customerId !== made) await payments.customers.remove(made);
+  return customerId;
+}
+
+export const userOfPayer = async (db: Db, customerId: string): Promise<string | undefined> =>
+  (await db.select().from(payers).where(eq(payers.customerId, customerId)))[0]?.userId;
+
+/** Removes the customer, with their saved cards, from the provider. Past payments can still be refunded. */
+export async function forgetPayer(shop: Shop, userId: string): Promise<void> {
+  const customerId = await findPayer(shop, userId);
+  if (customerId) await shop.payments.customers?.remove(customerId);
+  await shop.db.delete(payers).where(eq(payers.userId, userId));
+}
+
+export async function listCards(shop: Shop, userId: string): Promise<SavedCard[]> {
+  const customerId = await findPayer(shop, userId);
+  return customerId ? shop.payments.listCards(customerId) : [];
+}
+
+export async function readCard(shop: Shop, userId: string, cardId: string): Promise<SavedCard> {
+  return found((await listCards(shop, userId)).find(({ id }) => id === cardId), 'card');
+}

@@ -1,0 +1,2 @@
+export { purgeCertificates, shopDay, validCertificate } from './certificates';
+export { recordTax, reportTaxLater } from './tax-records';

@@ -1,0 +1,62 @@
+import { type Certificate, PAGE_SIZE, type ParsedInput, type Reply, US_STATES } from '@printshop/contract';
+import { and, desc, eq } from 'drizzle-orm';
+import { found, invalidField } from '../../api-error';
+import { certificates } from '../../db/schema/tax';
+import { users } from '../../db/schema/users';
+import { defineJob } from '../../jobs/define-job';
+import type { Shop } from '../../shop';
+import { certificateShaper } from './certificates';
+
+export const reviewMailJob = defineJob<{ id: string }>('mail-certificate-review');
+
+const withCustomer = ({ db }: Shop) =>
+  db
+    .select({ row: certificates, customerName: users.name, customerEmail: users.email })
+    .from(certificates)
+    .innerJoin(users, eq(users.id, certificates.userId));
+
+export async function listCustomerCertificates(
+  shop: Shop,
+  { status, userId, page }: ParsedInput<'listCustomerCertificates'>,
+): Promise<Reply<'listCustomerCertificates'>> {
+  const wanted = and(status && eq(certificates.status, status), userId ? eq(certificates.userId, userId) : undefined);
+  const rows = await withCustomer(shop)
+    .where(wanted)
+    .orderBy(desc(certificates.createdAt))
+    .limit(PAGE_SIZE)
+    .offset((page - 1) * PAGE_SIZE);
+  const shape = await certificateShaper(shop);
+  return {
+    items: rows.map(({ row, ...customer }) => ({ ...shape(row), userId: row.userId, ...customer })),
+    total: await shop.db.$count(certificates, wanted),
+  };
+}
+
+export async function reviewCertificate(
+  shop: Shop,
+  { id, status, note }: ParsedInput<'reviewCertificate'>,
+): Promise<Certificate> {
+  if (status === 'rejected' && !note) throw invalidField('note', 'Tell the customer why.');
+  const shape = await certificateShaper(shop);
+  return shop.db.transaction(async (tx) => {
+    const [row] = await tx
+      .update(certificates)
+      .set({ status, note: note || null })
+      .where(eq(certificates.id, id))
+      .returning();
+    await shop.jobs.enqueue(tx, reviewMailJob, { id });
+    return shape(found(row, 'certificate'));
+  });
+}
+
+export async function mailReview(shop: Shop, { id }: { id: string }): Promise<void> {
+  const [review] = await withCustomer(shop).where(eq(certificates.id, id));
+  if (!review) return;
+  const { status, state, expiresOn, note } = review.row;
+  const what = `Your ${US_STATES[state]} resale certificate`;
+  const outcome =
+    status === 'approved'
+      ? { subject: `${what} is approved`, text: `Orders in that state carry no sales tax through ${expiresOn}.` }
+      : { subject: `${what} was not accepted`, text: `${note}\n\nYou can send another from your account.` };
+  await shop.mail.send({ to: review.customerEmail, ...outcome });
+}

@@ -1,0 +1,32 @@
+import Stripe from 'stripe';
+import { idOf } from '../stripe-client';
+import type { PaymentEvent } from './payment-provider';
+
+function toEvent({ id, type, data }: Stripe.Event): PaymentEvent {
+  const thing = data.object as Stripe.PaymentIntent | Stripe.Refund | Stripe.Dispute | Stripe.Subscription;
+  const { checkoutId, seal, key } = thing.metadata ?? {};
+  if (thing.object === 'payment_intent' && checkoutId && seal)
+    return { id, about: 'payment', paymentId: thing.id, checkoutId, seal };
+  if (thing.object === 'refund' && key) return { id, about: 'refund', key };
+  if (thing.object === 'subscription') return { id, about: 'subscription', customerId: idOf(thing.customer) };
+  if (thing.object === 'dispute' && type === 'charge.dispute.created' && thing.payment_intent) {
+    const paymentId = idOf(thing.payment_intent);
+    return { id, about: 'dispute', paymentId, disputeId: thing.id, amountCents: thing.amount };
+  }
+  return { id, about: 'nothing' };
+}
+
+/** Undefined for a wrong signature, or one that is more than five minutes old. */
+export function readStripeEvent(
+  stripe: Stripe,
+  secret: string,
+  rawBody: string,
+  signature: string,
+): PaymentEvent | undefined {
+  try {
+    return toEvent(stripe.webhooks.constructEvent(rawBody, signature, secret));
+  } catch (error) {
+    if (error instanceof Stripe.errors.StripeSignatureVerificationError) return undefined;
+    throw error;
+  }
+}

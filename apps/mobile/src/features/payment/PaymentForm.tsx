@@ -1,0 +1,129 @@
+import { toFailure } from '@printshop/client';
+import { type CheckoutDetails, formatAddress, type SavedCard } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useOffline } from '../../data/connection';
+import { formatShopDay } from '../../data/format';
+import { Box, Button, ChoiceRow, Notice, Section, Text } from '../../ui';
+import { promiseWords } from '../../widgets/promise-words';
+import { Screen } from '../../widgets/Screen';
+import { TotalsCard } from '../../widgets/TotalsCard';
+import { cardExpiry, cardName } from './card-words';
+import { usePaymentProvider } from './payment-provider';
+
+const NEW_CARD = 'new';
+
+interface Props {
+  checkout: CheckoutDetails;
+  cards: SavedCard[];
+  /** Opens the card sheet at once for a customer with no saved card. */
+  isFirstTry: boolean;
+  onSent: () => void;
+  refetch: () => void;
+}
+
+export function PaymentForm({ checkout, cards, isFirstTry, onSent, refetch }: Props): ReactElement {
+  const { orderId, address, shipDate, quotedShipDate, totalCents } = checkout;
+  const isOffline = useOffline();
+  const [cardId, setCardId] = useState(cards[0]?.id ?? NEW_CARD);
+  const [{ isPaying, error }, setState] = useState<{ isPaying?: boolean; error?: string }>({});
+  // The date when the customer last chose to pay. The poll can move `shipDate` under an open sheet.
+  const [agreedDate, setAgreedDate] = useState(shipDate);
+
+  async function holdsFor(date: string): Promise<boolean> {
+    const now = await provider.getStatus(orderId);
+    return now.shipDate === date && now.status !== 'closed' && now.status !== 'paid';
+  }
+  const [provider, sheet] = usePaymentProvider({ note: promiseWords(checkout), stillHold: () => holdsFor(agreedDate) });
+
+  async function charge(): Promise<string | undefined> {
+    if (!(await holdsFor(shipDate))) return undefined;
+    const outcome =
+      cardId === NEW_CARD
+        ? await provider.presentCardSheet(await provider.createPayment(orderId))
+        : await provider.payWithSavedCard(orderId, cardId);
+    if (outcome.is === 'sent') onSent();
+    return outcome.is === 'refused' ? outcome.message : undefined;
+  }
+  async function pay(): Promise<void> {
+    setAgreedDate(shipDate);
+    setState({ isPaying: true });
+    setState({ error: await charge().catch((failure) => toFailure(failure).message) });
+    refetch();
+  }
+  const start = useEffectEvent(() => {
+    if (isFirstTry && cards.length === 0 && shipDate === quotedShipDate) void pay();
+  });
+  useEffect(() => {
+    const timer = setTimeout(start);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const problem = isPaying ? undefined : (error ?? checkout.message);
+  return (
+    <Screen
+      title="Payment"
+      narrow
+      actions={null}
+      footer={
+        <>
+          {problem !== undefined && <Notice tone="error" title="Payment not made" message={problem} />}
+          {isOffline && (
+            <Text variant="caption" tone="secondary" align="center">
+              You're offline. Connect to pay.
+            </Text>
+          )}
+          <Button
+            kind="primary"
+            icon={Lock}
+            label={cardId === NEW_CARD ? 'Enter card' : `Pay ${formatCents(totalCents)}`}
+            disabled={isOffline}
+            busy={isPaying && !sheet}
+            onPress={pay}
+          />
+        </>
+      }
+    >
+      <Box gap={4}>
+        <Text tone="secondary">Total to pay</Text>
+        <Text variant="display" figures>
+          {formatCents(totalCents)}
+        </Text>
+        <Text variant="strong" tone={checkout.sameDay ? 'success' : 'text'}>
+          {promiseWords(checkout)}
+        </Text>
+        {address && (
+          <Text variant="caption" tone="secondary">
+            {checkout.shippingMethod} to {address.name}, {formatAddress(address)}
+          </Text>
+        )}
+      </Box>
+      {shipDate !== quotedShipDate && (
+        <Notice
+          tone="warning"
+          title="The date has changed"
+          message={`The cutoff passed while you were checking out. It was ${formatShopDay(quotedShipDate)}, and is now ${formatShopDay(shipDate)}. You have not been charged.`}
+        />
+      )}
+      {cards.length > 0 && (
+        <Section title="Pay with">
+          <Box role="radiogroup" aria-label="Card" gap={8}>
+            {cards.map((card) => (
+              <ChoiceRow
+                key={card.id}
+                label={cardName(card)}
+                detail={cardExpiry(card)}
+                selected={card.id === cardId}
+                onPress={() => setCardId(card.id)}
+              />
+            ))}
+            <ChoiceRow label="Another card" selected={cardId === NEW_CARD} onPress={() => setCardId(NEW_CARD)} />
+          </Box>
+        </Section>
+      )}
+      <TotalsCard totals={checkout} />
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { ApiFailure, toFailure } from '@printshop/client';
+import type { CheckoutDetails, CheckoutStatus, Payment } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import { type ReactElement, useState } from 'react';
+import { client, useQuery } from '../../data/api';
+import { stripe } from '../../platform/stripe';
+import type { CardOutcome, SheetLook } from '../../platform/stripe-types';
+import { useColors, useIsDark } from '../../ui';
+import { TestCardSheet } from '../../widgets/TestCardSheet';
+import { StripeCardSheet } from './StripeCardSheet';
+
+export interface PaymentProvider {
+  createPayment(orderId: string): Promise<Payment>;
+  /** Opens the sheet of whichever provider the payment is at. A decline leaves it open for another card. */
+  presentCardSheet(payment: Payment): Promise<CardOutcome>;
+  payWithSavedCard(orderId: string, cardId: string): Promise<CardOutcome>;
+  getStatus(orderId: string): Promise<CheckoutDetails>;
+}
+
+/** These leave it unknown whether the card was charged. */
+const NO_ANSWER = ['unreachable', 'unavailable', 'internal'];
+
+const createPayment = (orderId: string): Promise<Payment> => client.call('createPayment', { orderId });
+const getStatus = (orderId: string): Promise<CheckoutDetails> => client.call('getCheckout', { orderId });
+
+async function outcomeOf(charging: Promise<CheckoutStatus>): Promise<CardOutcome> {
+  try {
+    const { status, message = '', waitingFor, orderId } = await charging;
+    if (status === 'declined') return { is: 'refused', message };
+    const keys = waitingFor === 'customer' && (await createPayment(orderId)).stripe;
+    if (keys) await stripe.authenticate(keys);
+    return { is: 'sent' };
+  } catch (error) {
+    const { code, message } = toFailure(error);
+    if (NO_ANSWER.includes(code)) return { is: 'sent' };
+    return code === 'checkout_closed' ? { is: 'dismissed' } : { is: 'refused', message };
+  }
+}
+
+interface Terms {
+  /** Shown on the sheet. */
+  note: string;
+  /** Asked as the customer taps Pay. False closes the sheet, so that they see what has changed. */
+  stillHold(): Promise<boolean>;
+}
+
+/** The provider, and the sheet that it has open, which the screen renders. */
+export function usePaymentProvider({ note, stillHold }: Terms): [PaymentProvider, ReactElement | null] {
+  const look: SheetLook = { shopName: useQuery('getShop').data?.name ?? '', isDark: useIsDark(), colors: useColors() };
+  const [open, setOpen] = useState<{ payment: Payment; resolve: (outcome: CardOutcome) => void }>();
+  const provider: PaymentProvider = {
+    createPayment,
+    getStatus,
+    payWithSavedCard: (orderId, cardId) => outcomeOf(client.call('payWithSavedCard', { orderId, cardId })),
+    presentCardSheet: (payment) =>
+      payment.stripe && stripe.presentSheet
+        ? stripe.presentSheet(payment.stripe, look)
+        : new Promise((resolve) => setOpen({ payment, resolve })),
+  };
+  if (!open) return [provider, null];
+
+  const { orderId, amountCents, stripe: keys } = open.payment;
+  function close(outcome: CardOutcome): void {
+    setOpen(undefined);
+    open?.resolve(outcome);
+  }
+  async function pay(submit: () => Promise<CardOutcome>): Promise<void> {
+    const outcome = (await stillHold()) ? await submit() : ({ is: 'dismissed' } as const);
+    if (outcome.is === 'refused') throw new ApiFailure({ code: 'conflict', message: outcome.message });
+    close(outcome);
+  }
+  const shared = { note, action: `Pay ${formatCents(amountCents)}`, onClose: () => close({ is: 'dismissed' }) };
+  const sheet =
+    keys && stripe.Fields ? (
+      <StripeCardSheet {...shared} Fields={stripe.Fields} keys={keys} look={look} onPay={pay} />
+    ) : (
+      <TestCardSheet
+        {...shared}
+        canSave
+        onPay={(cardToken, saveCard) => pay(() => outcomeOf(client.call('confirmPayment', { orderId, cardToken, saveCard })))}
+      />
+    );
+  return [provider, sheet];
+}

@@ -1,0 +1,145 @@
+import { Anchor, Badge, Button, Group, Modal, Paper, SegmentedControl, Table, Text, TextInput } from '@mantine/core';
+import { CERTIFICATE_STATUS_LABELS, type Certificate, type CustomerCertificate, US_STATES } from '@printshop/contract';
+import { FileBadge } from 'lucide-react';
+import { type FormEvent, type ReactElement, useState } from 'react';
+import { reportFailure, useAction, useQuery } from '../api';
+import { Empty } from '../parts/Empty';
+import { Loaded } from '../parts/Loaded';
+import { PageHeader } from '../parts/PageHeader';
+import { Pager } from '../parts/Pager';
+
+const SHOWN = ['pending', 'approved', 'rejected'] as const;
+const COLORS: Record<Certificate['status'], string> = { pending: 'yellow', approved: 'green', rejected: 'red', expired: 'gray' };
+const day = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
+
+function TurnDown({ certificate, onClose }: { certificate: CustomerCertificate; onClose: () => void }): ReactElement {
+  const [review, { isRunning, error }] = useAction('reviewCertificate');
+  const [note, setNote] = useState('');
+  function submit(event: FormEvent): void {
+    event.preventDefault();
+    review({ id: certificate.id, status: 'rejected', note }).then(onClose, () => undefined);
+  }
+  return (
+    <Modal opened onClose={onClose} title={`Turn down the certificate of ${certificate.businessName}`}>
+      <form onSubmit={submit}>
+        <TextInput
+          data-autofocus
+          label="Reason"
+          description="The customer gets it by mail."
+          value={note}
+          error={error?.message}
+          onChange={(event) => setNote(event.target.value)}
+        />
+        <Group justify="flex-end" mt="md">
+          <Button variant="default" onClick={onClose}>
+            Keep it
+          </Button>
+          <Button type="submit" color="red" loading={isRunning}>
+            Turn it down
+          </Button>
+        </Group>
+      </form>
+    </Modal>
+  );
+}
+
+function Row({ certificate, onTurnDown }: { certificate: CustomerCertificate; onTurnDown: () => void }): ReactElement {
+  const { id, status, businessName, customerName, customerEmail, state, number, expiresOn, fileUrl, note } = certificate;
+  const [review, { isRunning }] = useAction('reviewCertificate');
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <Text size="sm" fw={600}>
+          {businessName}
+        </Text>
+        <Text size="xs" c="dimmed">
+          {customerName} · {customerEmail}
+        </Text>
+      </Table.Td>
+      <Table.Td>{US_STATES[state]}</Table.Td>
+      <Table.Td>{number}</Table.Td>
+      <Table.Td>{day.format(new Date(expiresOn))}</Table.Td>
+      <Table.Td>
+        {fileUrl ? (
+          <Anchor size="sm" href={fileUrl} target="_blank" rel="noreferrer">
+            Open form
+          </Anchor>
+        ) : (
+          'None'
+        )}
+      </Table.Td>
+      <Table.Td>
+        <Badge variant="light" color={COLORS[status]}>
+          {CERTIFICATE_STATUS_LABELS[status]}
+        </Badge>
+        <Text size="xs" c="dimmed">
+          {note}
+        </Text>
+      </Table.Td>
+      <Table.Td>
+        <Group gap="xs" justify="flex-end" wrap="nowrap">
+          {status !== 'rejected' && (
+            <Button size="xs" variant="default" onClick={onTurnDown}>
+              Turn down
+            </Button>
+          )}
+          {(status === 'pending' || status === 'rejected') && (
+            <Button size="xs" loading={isRunning} onClick={() => review({ id, status: 'approved' }).catch(reportFailure)}>
+              Approve
+            </Button>
+          )}
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export default function CertificatesPage(): ReactElement {
+  const [{ status, page }, setView] = useState<{ status: (typeof SHOWN)[number]; page: number }>({ status: 'pending', page: 1 });
+  const [turningDown, setTurningDown] = useState<CustomerCertificate>();
+  const query = useQuery('listCustomerCertificates', { status, page });
+  return (
+    <>
+      <PageHeader title="Resale certificates" note="An approved one removes sales tax in its state until it expires.">
+        <SegmentedControl
+          aria-label="Status"
+          size="xs"
+          value={status}
+          data={SHOWN.map((value) => ({ value, label: CERTIFICATE_STATUS_LABELS[value] }))}
+          onChange={(value) => setView({ status: value as typeof status, page: 1 })}
+        />
+      </PageHeader>
+      <Loaded query={query}>
+        {({ items, total }) =>
+          total === 0 ? (
+            <Empty icon={FileBadge} message={status === 'pending' ? 'No certificate is waiting for review.' : 'There are none.'} />
+          ) : (
+            <>
+              <Paper withBorder>
+                <Table.ScrollContainer minWidth={860} type="native">
+                  <Table>
+                    <Table.Thead>
+                      <Table.Tr>
+                        {['Business', 'State', 'Permit number', 'Good through', 'Form', 'Status'].map((name) => (
+                          <Table.Th key={name}>{name}</Table.Th>
+                        ))}
+                        <Table.Th ta="right">Review</Table.Th>
+                      </Table.Tr>
+                    </Table.Thead>
+                    <Table.Tbody>
+                      {items.map((item) => (
+                        <Row key={item.id} certificate={item} onTurnDown={() => setTurningDown(item)} />
+                      ))}
+                    </Table.Tbody>
+                  </Table>
+                </Table.ScrollContainer>
+              </Paper>
+              <Pager total={total} page={page} onChange={(next) => setView({ status, page: next })} />
+            </>
+          )
+        }
+      </Loaded>
+      {turningDown && <TurnDown certificate={turningDown} onClose={() => setTurningDown(undefined)} />}
+    </>
+  );
+}
