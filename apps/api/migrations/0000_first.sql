@@ -130,6 +130,7 @@ CREATE TABLE "credit_balances" (
 --> statement-breakpoint
 CREATE TABLE "credit_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
 	"user_id" uuid NOT NULL,
 	"label" text NOT NULL,
 	"amount_cents" integer NOT NULL,
@@ -161,20 +162,40 @@ CREATE TABLE "gang_sheets" (
 	"unlisted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "local_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "local_cards_userId_token_unique" UNIQUE("user_id","token")
+);
+--> statement-breakpoint
 CREATE TABLE "local_payments" (
 	"id" text PRIMARY KEY NOT NULL,
 	"checkout_id" uuid NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"status" text NOT NULL,
+	"declines" integer DEFAULT 0 NOT NULL,
 	"refunds" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"paid_at" timestamp with time zone,
 	CONSTRAINT "local_payments_checkoutId_unique" UNIQUE("checkout_id")
 );
 --> statement-breakpoint
+CREATE TABLE "local_subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"tier_id" text NOT NULL,
+	"period_ends_at" timestamp with time zone NOT NULL,
+	"is_ending" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"status" text NOT NULL,
-	"tier_id" text NOT NULL
+	"tier_id" text NOT NULL,
+	"subscription_id" text,
+	"period_ends_at" timestamp with time zone,
+	"is_ending" boolean DEFAULT false NOT NULL,
+	"asked_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
@@ -259,6 +280,12 @@ CREATE TABLE "orders" (
 	CONSTRAINT "totals_add_up" CHECK ("orders"."total_cents" >= 0 and "orders"."total_cents" = "orders"."subtotal_cents" - "orders"."discount_cents" + "orders"."handling_cents" + "orders"."shipping_cents" + "orders"."tax_cents" - "orders"."credit_applied_cents")
 );
 --> statement-breakpoint
+CREATE TABLE "card_declines" (
+	"attempt_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_refunds" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"payment_id" text NOT NULL,
@@ -268,6 +295,12 @@ CREATE TABLE "card_refunds" (
 	"attempt" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "refund_is_positive" CHECK ("card_refunds"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"customer_id" text NOT NULL,
+	CONSTRAINT "payers_customerId_unique" UNIQUE("customer_id")
 );
 --> statement-breakpoint
 CREATE TABLE "payment_alerts" (
@@ -381,6 +414,34 @@ CREATE TABLE "staff" (
 	CONSTRAINT "staff_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "certificates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"number" text NOT NULL,
+	"business_name" text NOT NULL,
+	"expires_on" date NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"file_key" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tax_records" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"state" text NOT NULL,
+	"zip" text NOT NULL,
+	"certificate" jsonb,
+	"tax_cents" integer NOT NULL,
+	"calculation_id" text,
+	"transaction_id" text,
+	"sold_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tax_reversals" (
+	"refund_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "addresses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -407,6 +468,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "webhook_events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -415,6 +481,8 @@ ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "credit_balances" ADD CONSTRAINT "credit_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_entries" ADD CONSTRAINT "credit_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "artwork_outlines" ADD CONSTRAINT "artwork_outlines_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "local_cards" ADD CONSTRAINT "local_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "local_subscriptions" ADD CONSTRAINT "local_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +491,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "item_events" ADD CONSTRAINT "item_events_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_declines" ADD CONSTRAINT "card_declines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payers" ADD CONSTRAINT "payers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "print_files" ADD CONSTRAINT "print_files_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -431,6 +501,7 @@ ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_refund_id_refunds_id
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_card_refund_id_card_refunds_id_fk" FOREIGN KEY ("card_refund_id") REFERENCES "public"."card_refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "labels" ADD CONSTRAINT "labels_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "artworks_library" ON "artworks" USING btree ("user_id","created_at","id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
@@ -439,9 +510,10 @@ CREATE INDEX "artworks_design_id_index" ON "artworks" USING btree ("design_id");
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_revision_id_index" ON "products" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "checkouts_user_id_index" ON "checkouts" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_checkout" ON "checkouts" USING btree ("user_id") WHERE "checkouts"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "credit_entries_user_id_created_at_index" ON "credit_entries" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "credit_entries_user_id_position_index" ON "credit_entries" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "gang_sheets_user_id_created_at_index" ON "gang_sheets" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
@@ -450,6 +522,7 @@ CREATE INDEX "order_items_order_id_index" ON "order_items" USING btree ("order_i
 CREATE INDEX "order_items_state_index" ON "order_items" USING btree ("state");--> statement-breakpoint
 CREATE INDEX "orders_user_id_created_at_number_index" ON "orders" USING btree ("user_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "orders_status_ship_date_index" ON "orders" USING btree ("status","ship_date");--> statement-breakpoint
+CREATE INDEX "card_declines_user_id_index" ON "card_declines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "card_refunds_created_at_index" ON "card_refunds" USING btree ("created_at") WHERE "card_refunds"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "problem_reports_order_id_index" ON "problem_reports" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "problem_reports_user_id_index" ON "problem_reports" USING btree ("user_id");--> statement-breakpoint
@@ -457,4 +530,6 @@ CREATE INDEX "refunded_items_refund_id_index" ON "refunded_items" USING btree ("
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sessions_subject_id_index" ON "sessions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "labels_tracking_number_index" ON "labels" USING btree ("tracking_number");--> statement-breakpoint
+CREATE INDEX "certificates_user_id_index" ON "certificates" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tax_records_sold_at_index" ON "tax_records" USING btree ("sold_at") WHERE "tax_records"."calculation_id" is not null;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");

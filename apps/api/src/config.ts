@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { COMMERCE_SETTINGS } from './providers/commerce-settings';
 import { SetUpError } from './set-up-error';
 
 export type ShopKind = 'demo' | 'real';
@@ -27,6 +28,7 @@ const environment = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
   METRICS_TOKEN: z.string().min(16).optional(),
+  ...COMMERCE_SETTINGS,
   DEMO_PASSWORD: z.string().optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -15,6 +15,8 @@ export interface Route {
   reply: z.ZodType | `${string}/${string}`;
   /** Makes the body multipart, with files in the field `file`. */
   upload?: { maxFiles: number; maxBytes: number };
+  /** The body is signed, so the handler gets it unparsed, as `request.body.raw`. */
+  rawBody?: true;
   /** Raises the limit on a JSON body above 1 MB. */
   maxBodyBytes?: number;
   /** For costly routes: the most calls a minute from one account, or from one IP address if public. */

@@ -5,9 +5,11 @@ import { arrangeRoutes } from './arrange';
 import { artworkRoutes } from './artwork';
 import { cartRoutes } from './cart';
 import { catalogRoutes } from './catalog';
+import { certificateRoutes } from './certificates';
 import { checkoutRoutes } from './checkout';
 import { creditRoutes } from './credit';
 import { gangSheetRoutes } from './gang-sheets';
+import { membershipRoutes } from './membership';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { problemRoutes } from './problems';
@@ -17,6 +19,7 @@ import { shopRoutes } from './shop';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
 import { userRoutes } from './users';
+import { webhookRoutes } from './webhooks';
 
 export const API_PREFIX = '/api/v1';
 
@@ -27,9 +30,11 @@ export const routes = {
   ...artworkRoutes,
   ...cartRoutes,
   ...catalogRoutes,
+  ...certificateRoutes,
   ...checkoutRoutes,
   ...creditRoutes,
   ...gangSheetRoutes,
+  ...membershipRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...problemRoutes,
@@ -39,6 +44,7 @@ export const routes = {
   ...staffRoutes,
   ...systemRoutes,
   ...userRoutes,
+  ...webhookRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,4 +1,11 @@
-import type { CartLine, Finding, PostalAddress, ShippingRate, TradeTerms } from '@printshop/contract';
+import type {
+  CartLine,
+  CertificateDetails,
+  Finding,
+  PostalAddress,
+  ShippingRate,
+  TradeTerms,
+} from '@printshop/contract';
 import type { Fulfillment, Position, SizeIn, Totals } from '@printshop/core';
 
 // The shapes that quotes, checkouts and orders store as JSON. Changing one takes a migration.
@@ -36,6 +43,8 @@ export interface TaxedLine extends SaleLine {
   taxCents: number;
 }
 
+export type CertificateCopy = CertificateDetails;
+
 /** Everything that a customer agrees to by paying. */
 export interface Sale extends TradeTerms {
   lines: TaxedLine[];
@@ -46,6 +55,8 @@ export interface Sale extends TradeTerms {
   rate: ShippingRate | null;
   /** The tax on shipping and handling, which is refunded with them. */
   feesTaxCents: number;
+  taxBasis: { state: string; zip: string; certificate: CertificateCopy | null; calculationId: string | null };
+  quotedShipDate: string;
   leadDays: number;
   priority: boolean;
   cashbackPercent: number;

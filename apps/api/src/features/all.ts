@@ -10,6 +10,7 @@ import * as checkout from './checkout/routes';
 import * as credit from './credit/routes';
 import * as files from './files/routes';
 import * as gangSheets from './gang-sheets/routes';
+import * as membership from './membership/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
 import * as payments from './payments/routes';
@@ -21,7 +22,9 @@ import * as sessions from './sessions/routes';
 import * as settings from './settings/routes';
 import * as staff from './staff/routes';
 import * as system from './system/routes';
+import * as tax from './tax/routes';
 import * as users from './users/routes';
+import * as webhooks from './webhooks/routes';
 
 const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   account,
@@ -33,6 +36,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   credit,
   files,
   gangSheets,
+  membership,
   notifications,
   orders,
   payments,
@@ -44,7 +48,9 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   settings,
   staff,
   system,
+  tax,
   users,
+  webhooks,
 ];
 
 export const handlers: Handler[] = features.flatMap((feature) => feature.handlers ?? []);

@@ -1,12 +1,17 @@
 import { ERROR_STATUS, type ErrorBody } from '@printshop/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error';
+import { ProviderError } from '../providers/provider-error';
 import { isOutage } from './is-outage';
 
 function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
   if (error instanceof ApiError) {
     if (error.cause) request.log.warn({ err: error.cause }, error.message);
     return error.body;
+  }
+  if (error instanceof ProviderError) {
+    request.log.warn({ err: error, route: request.routeOptions.url }, 'A provider failed');
+    return { code: 'unavailable', message: "The payment service isn't answering. Try again in a minute." };
   }
   if (error.statusCode === 413) return { code: 'too_large', message: 'That request is too large.' };
   // Fastify's own refusals: broken JSON, an unknown content type, a bad URL.

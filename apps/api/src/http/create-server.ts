@@ -11,6 +11,13 @@ import { registerRoute } from './register-route';
 import { servePages } from './serve-pages';
 import { requestId, watchRequests } from './watch-requests';
 
+const STRIPE_JS = ['https://js.stripe.com', 'https://*.js.stripe.com'];
+const STRIPE_SOURCES = {
+  scripts: STRIPE_JS,
+  frames: [...STRIPE_JS, 'https://hooks.stripe.com'],
+  connections: ['https://api.stripe.com'],
+};
+
 export async function createServer(shop: Shop, handlers: Handler[]): Promise<FastifyInstance> {
   const unhandled = Object.keys(routes).filter((name) => !handlers.some((handler) => handler.name === name));
   if (unhandled.length > 0) throw new Error(`These routes have no handler: ${unhandled.join(', ')}`);
@@ -35,20 +42,26 @@ export async function createServer(shop: Shop, handlers: Handler[]): Promise<Fas
   server.setErrorHandler(answerError);
   // Many clients send a JSON content type with no body on DELETE, and on POSTs that take no input.
   const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if ((request.routeOptions.config as { rawBody?: true }).rawBody) return done(null, { raw: body });
+    return body === '' ? done(null, undefined) : parseJson(request, body, done);
+  });
   await server.register(cookie);
   await server.register(multipart, { throwFileSizeLimit: false });
+  const stripe = shop.payments.name === 'stripe' ? STRIPE_SOURCES : undefined;
   await server.register(helmet, {
+    // Google Pay opens a window of its own.
+    crossOriginOpenerPolicy: { policy: stripe ? 'same-origin-allow-popups' : 'same-origin' },
     contentSecurityPolicy: {
       directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'", ...(stripe?.scripts ?? [])],
+        frameSrc: ["'self'", ...(stripe?.frames ?? [])],
         imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
         connectSrc: [
           "'self'",
           'data:',
           'blob:',
+          ...(stripe?.connections ?? []),
           ...(shop.config.POSTHOG_KEY ? [new URL(shop.config.POSTHOG_HOST).origin] : []),
         ],
         // A phone on the shop's own network opens the demo over plain HTTP.

@@ -41,6 +41,7 @@ export function registerRoute(server: FastifyInstance, shop: Shop, { name, run }
     method: route.method,
     url: API_PREFIX + route.path,
     bodyLimit: route.maxBodyBytes,
+    config: { rawBody: route.rawBody },
     // Runs before the body is read.
     async onRequest(request) {
       if (route.access === 'public') return limit && countAttempt(shop, limit, request.ip);

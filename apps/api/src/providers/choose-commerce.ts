@@ -66,12 +66,17 @@ export async function chooseCommerce(config: Config, db: Db, clock: Clock): Prom
     : localShipping;
   if (!secretKey) return { payments: localPayments(db, clock), shipping, tax: tableTax };
 
-  const stripe = (await import('./stripe-client')).openStripe({ secretKey, apiUrl: config.STRIPE_API_URL, timeoutMs });
+  const stripe = (await import('./stripe-client')).openStripe({
+    secretKey,
+    apiUrl: config.STRIPE_API_URL,
+    timeoutMs,
+  });
   const payments = (await import('./payments/stripe-payments')).stripePayments(stripe, {
     publishableKey: config.STRIPE_PUBLISHABLE_KEY as string,
     webhookSecret: config.STRIPE_WEBHOOK_SECRET as string,
     appleMerchantId: config.APPLE_MERCHANT_ID ?? null,
   });
-  const tax = config.TAX_PROVIDER === 'stripe' ? (await import('./tax/stripe-tax')).stripeTax(stripe) : tableTax;
+  const tax =
+    config.TAX_PROVIDER === 'stripe' ? (await import('./tax/stripe-tax')).stripeTax(stripe) : tableTax;
   return { payments, shipping, tax };
 }

@@ -42,8 +42,11 @@ export function withProviderErrors<Adapter extends object>(adapter: Adapter): Ad
           return result instanceof Promise ? result.catch(rethrow) : result;
         }
       : member;
-  return Object.fromEntries(Object.entries(adapter).map(([name, member]) => [name, guard(member)])) as Adapter;
+  return Object.fromEntries(
+    Object.entries(adapter).map(([name, member]) => [name, guard(member)]),
+  ) as Adapter;
 }
 
-export const idOf = (thing: string | { id: string }): string => (typeof thing === 'string' ? thing : thing.id);
+export const idOf = (thing: string | { id: string }): string =>
+  typeof thing === 'string' ? thing : thing.id;
 export const fromUnixTime = (seconds: number): Date => new Date(seconds * 1000);

@@ -2,5 +2,9 @@ import type { Fulfillment } from '@printshop/core';
 import { formatShopDay } from '../data/format';
 
 /** "Ships today, Fri, Mar 12", or "Ready for pickup Mon, Mar 15". */
-export const promiseWords = (promise: { fulfillment: Fulfillment; sameDay: boolean; shipDate: string }): string =>
+export const promiseWords = (promise: {
+  fulfillment: Fulfillment;
+  sameDay: boolean;
+  shipDate: string;
+}): string =>
   `${promise.fulfillment === 'pickup' ? 'Ready for pickup' : 'Ships'} ${promise.sameDay ? 'today, ' : ''}${formatShopDay(promise.shipDate)}`;

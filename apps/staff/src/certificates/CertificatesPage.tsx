@@ -1,5 +1,21 @@
-import { Anchor, Badge, Button, Group, Modal, Paper, SegmentedControl, Table, Text, TextInput } from '@mantine/core';
-import { CERTIFICATE_STATUS_LABELS, type Certificate, type CustomerCertificate, US_STATES } from '@printshop/contract';
+import {
+  Anchor,
+  Badge,
+  Button,
+  Group,
+  Modal,
+  Paper,
+  SegmentedControl,
+  Table,
+  Text,
+  TextInput,
+} from '@mantine/core';
+import {
+  CERTIFICATE_STATUS_LABELS,
+  type Certificate,
+  type CustomerCertificate,
+  US_STATES,
+} from '@printshop/contract';
 import { FileBadge } from 'lucide-react';
 import { type FormEvent, type ReactElement, useState } from 'react';
 import { reportFailure, useAction, useQuery } from '../api';
@@ -9,10 +25,21 @@ import { PageHeader } from '../parts/PageHeader';
 import { Pager } from '../parts/Pager';
 
 const SHOWN = ['pending', 'approved', 'rejected'] as const;
-const COLORS: Record<Certificate['status'], string> = { pending: 'yellow', approved: 'green', rejected: 'red', expired: 'gray' };
+const COLORS: Record<Certificate['status'], string> = {
+  pending: 'yellow',
+  approved: 'green',
+  rejected: 'red',
+  expired: 'gray',
+};
 const day = new Intl.DateTimeFormat('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
 
-function TurnDown({ certificate, onClose }: { certificate: CustomerCertificate; onClose: () => void }): ReactElement {
+function TurnDown({
+  certificate,
+  onClose,
+}: {
+  certificate: CustomerCertificate;
+  onClose: () => void;
+}): ReactElement {
   const [review, { isRunning, error }] = useAction('reviewCertificate');
   const [note, setNote] = useState('');
   function submit(event: FormEvent): void {
@@ -43,8 +70,15 @@ function TurnDown({ certificate, onClose }: { certificate: CustomerCertificate; 
   );
 }
 
-function Row({ certificate, onTurnDown }: { certificate: CustomerCertificate; onTurnDown: () => void }): ReactElement {
-  const { id, status, businessName, customerName, customerEmail, state, number, expiresOn, fileUrl, note } = certificate;
+function Row({
+  certificate,
+  onTurnDown,
+}: {
+  certificate: CustomerCertificate;
+  onTurnDown: () => void;
+}): ReactElement {
+  const { id, status, businessName, customerName, customerEmail, state, number, expiresOn, fileUrl, note } =
+    certificate;
   const [review, { isRunning }] = useAction('reviewCertificate');
   return (
     <Table.Tr>
@@ -84,7 +118,11 @@ function Row({ certificate, onTurnDown }: { certificate: CustomerCertificate; on
             </Button>
           )}
           {(status === 'pending' || status === 'rejected') && (
-            <Button size="xs" loading={isRunning} onClick={() => review({ id, status: 'approved' }).catch(reportFailure)}>
+            <Button
+              size="xs"
+              loading={isRunning}
+              onClick={() => review({ id, status: 'approved' }).catch(reportFailure)}
+            >
               Approve
             </Button>
           )}
@@ -95,12 +133,18 @@ function Row({ certificate, onTurnDown }: { certificate: CustomerCertificate; on
 }
 
 export default function CertificatesPage(): ReactElement {
-  const [{ status, page }, setView] = useState<{ status: (typeof SHOWN)[number]; page: number }>({ status: 'pending', page: 1 });
+  const [{ status, page }, setView] = useState<{ status: (typeof SHOWN)[number]; page: number }>({
+    status: 'pending',
+    page: 1,
+  });
   const [turningDown, setTurningDown] = useState<CustomerCertificate>();
   const query = useQuery('listCustomerCertificates', { status, page });
   return (
     <>
-      <PageHeader title="Resale certificates" note="An approved one removes sales tax in its state until it expires.">
+      <PageHeader
+        title="Resale certificates"
+        note="An approved one removes sales tax in its state until it expires."
+      >
         <SegmentedControl
           aria-label="Status"
           size="xs"
@@ -112,7 +156,10 @@ export default function CertificatesPage(): ReactElement {
       <Loaded query={query}>
         {({ items, total }) =>
           total === 0 ? (
-            <Empty icon={FileBadge} message={status === 'pending' ? 'No certificate is waiting for review.' : 'There are none.'} />
+            <Empty
+              icon={FileBadge}
+              message={status === 'pending' ? 'No certificate is waiting for review.' : 'There are none.'}
+            />
           ) : (
             <>
               <Paper withBorder>
@@ -120,9 +167,11 @@ export default function CertificatesPage(): ReactElement {
                   <Table>
                     <Table.Thead>
                       <Table.Tr>
-                        {['Business', 'State', 'Permit number', 'Good through', 'Form', 'Status'].map((name) => (
-                          <Table.Th key={name}>{name}</Table.Th>
-                        ))}
+                        {['Business', 'State', 'Permit number', 'Good through', 'Form', 'Status'].map(
+                          (name) => (
+                            <Table.Th key={name}>{name}</Table.Th>
+                          ),
+                        )}
                         <Table.Th ta="right">Review</Table.Th>
                       </Table.Tr>
                     </Table.Thead>

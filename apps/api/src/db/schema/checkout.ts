@@ -34,5 +34,8 @@ export const checkouts = pgTable(
     createdAt: createdAt(),
     expiresAt: moment().notNull(),
   },
-  (table) => [index().on(table.userId), uniqueIndex('one_open_checkout').on(table.userId).where(sql`${table.status} = 'open'`)],
+  (table) => [
+    index().on(table.userId),
+    uniqueIndex('one_open_checkout').on(table.userId).where(sql`${table.status} = 'open'`),
+  ],
 );

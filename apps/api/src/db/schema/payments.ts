@@ -4,7 +4,10 @@ import { cents, createdAt, moment, primaryId } from '../columns';
 import { ownerId } from './users';
 
 /** The payment provider's id for a customer. The provider keeps their cards under it. */
-export const payers = pgTable('payers', { userId: ownerId().primaryKey(), customerId: text().notNull().unique() });
+export const payers = pgTable('payers', {
+  userId: ownerId().primaryKey(),
+  customerId: text().notNull().unique(),
+});
 
 export const cardDeclines = pgTable(
   'card_declines',

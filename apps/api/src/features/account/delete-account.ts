@@ -6,8 +6,11 @@ import { problemReports } from '../../db/schema/problems';
 import type { Shop } from '../../shop';
 import { deleteLibrary } from '../artwork';
 import { lockCart } from '../cart';
-import { closeCheckout, readOpenCheckout } from '../checkout';
+import { closeOpenCheckout, readOpenCheckout } from '../checkout';
+import { endMembership } from '../membership';
 import { finishErasuresJob } from '../orders';
+import { forgetPayer } from '../payments';
+import { purgeCertificates } from '../tax';
 import { removeUser } from '../users';
 
 const stillPaying = (): ApiError =>
@@ -15,8 +18,10 @@ const stillPaying = (): ApiError =>
 
 /** Takes effect at once for the customer. Files, and what unfinished orders need, are cleared by `finishErasures`. */
 export async function deleteAccount(shop: Shop, userId: string): Promise<void> {
-  const checkout = await readOpenCheckout(shop.db, userId);
-  if (checkout && !(await closeCheckout(shop, checkout))) throw stillPaying();
+  await closeOpenCheckout(shop, userId);
+  await endMembership(shop, userId);
+  await forgetPayer(shop, userId);
+  await purgeCertificates(shop, userId);
 
   const reports = await shop.db.transaction(async (tx) => {
     // Under this lock no checkout begins and no order is made.

@@ -28,7 +28,10 @@ async function closeCheckout(shop: Shop, checkout: Checkout): Promise<boolean> {
 
 export async function closeOrRefuse(shop: Shop, checkout: Checkout): Promise<void> {
   if (!(await closeCheckout(shop, checkout)))
-    throw new ApiError('payment_in_progress', 'An earlier payment is still going through. Wait for it to finish.');
+    throw new ApiError(
+      'payment_in_progress',
+      'An earlier payment is still going through. Wait for it to finish.',
+    );
 }
 
 /** Leaves the customer with no open checkout, or refuses while a payment is going through. */
@@ -56,7 +59,11 @@ export async function sweepCheckouts(shop: Shop): Promise<void> {
     .where(
       and(
         eq(checkouts.status, 'open'),
-        or(isNotNull(checkouts.paymentId), lte(checkouts.expiresAt, now), ne(carts.version, checkouts.cartVersion)),
+        or(
+          isNotNull(checkouts.paymentId),
+          lte(checkouts.expiresAt, now),
+          ne(carts.version, checkouts.cartVersion),
+        ),
       ),
     );
   const queue = waiting.values();
@@ -72,5 +79,10 @@ export async function forgetOldCheckouts({ db, clock }: Shop): Promise<void> {
   await db.delete(quotes).where(lt(quotes.expiresAt, addMinutes(now, -KEPT_MINUTES.quote)));
   await db
     .delete(checkouts)
-    .where(and(eq(checkouts.status, 'closed'), lt(checkouts.expiresAt, addMinutes(now, -KEPT_MINUTES.closedCheckout))));
+    .where(
+      and(
+        eq(checkouts.status, 'closed'),
+        lt(checkouts.expiresAt, addMinutes(now, -KEPT_MINUTES.closedCheckout)),
+      ),
+    );
 }

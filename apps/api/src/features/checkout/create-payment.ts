@@ -10,8 +10,10 @@ import { type Checkout, isStale } from './read-checkout';
 const closed = (): ApiError =>
   new ApiError('checkout_closed', 'Your cart changed or the checkout timed out. Check out again.');
 
-export const isOwnPayment = ({ signer }: Shop, { checkoutId, seal }: { checkoutId: string; seal: string }): boolean =>
-  signer.verify('payment', checkoutId, seal);
+export const isOwnPayment = (
+  { signer }: Shop,
+  { checkoutId, seal }: { checkoutId: string; seal: string },
+): boolean => signer.verify('payment', checkoutId, seal);
 
 const storeFirstPayment = prepared((db) =>
   db
@@ -46,7 +48,8 @@ export async function createPayment(shop: Shop, checkout: Checkout): Promise<Pay
   const { totalCents: amountCents } = checkout.sale.totals;
   const record = { orderId: checkout.id, provider: payments.name, amountCents };
   // A total of zero is paid from the start, and has no payment at the provider.
-  if (checkout.status === 'paid' || amountCents === 0) return { ...record, id: checkout.paymentId ?? 'credit' };
+  if (checkout.status === 'paid' || amountCents === 0)
+    return { ...record, id: checkout.paymentId ?? 'credit' };
   const id = await payableId(shop, checkout);
   return { ...record, id, stripe: await payments.sheetKeys?.(id, await ensurePayer(shop, checkout.userId)) };
 }

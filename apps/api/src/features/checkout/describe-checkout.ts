@@ -32,7 +32,12 @@ export async function describeCheckout(shop: Shop, userId: string, id: string): 
 
 /** What the cart starts from on any device: the choices of the last order. */
 export async function readCheckoutStart({ db }: Shop, userId: string): Promise<Reply<'getCheckoutStart'>> {
-  const [last] = await db.select().from(orders).where(eq(orders.userId, userId)).orderBy(desc(orders.createdAt)).limit(1);
+  const [last] = await db
+    .select()
+    .from(orders)
+    .where(eq(orders.userId, userId))
+    .orderBy(desc(orders.createdAt))
+    .limit(1);
   return {
     fulfillment: last?.fulfillment ?? 'ship',
     addressId: last?.addressId ?? null,

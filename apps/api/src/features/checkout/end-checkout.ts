@@ -14,7 +14,11 @@ import type { Checkout } from './read-checkout';
 
 // An open checkout ends in one of these two ways, once. Each returns false when it had ended or changed first.
 
-async function claim(tx: Tx, { id, userId, paymentId }: Checkout, status: 'paid' | 'closed'): Promise<boolean> {
+async function claim(
+  tx: Tx,
+  { id, userId, paymentId }: Checkout,
+  status: 'paid' | 'closed',
+): Promise<boolean> {
   await lockCart(tx, userId);
   const samePayment = paymentId ? eq(checkouts.paymentId, paymentId) : isNull(checkouts.paymentId);
   const claimed = await tx
@@ -34,7 +38,11 @@ export function makeOrder(shop: Shop, checkout: Checkout, paidAt: Date): Promise
     await recordTax(shop, tx, id, sale, paidAt);
     await shop.jobs.enqueue(tx, receiptJob, { orderId: id });
     const bought = sale.lines.map((line) => line.shown);
-    await removeLines(tx, userId, bought.map((line) => line.id));
+    await removeLines(
+      tx,
+      userId,
+      bought.map((line) => line.id),
+    );
     // Last, since other buyers wait on these rows.
     await spendStock(tx, bought);
     await spendCredit(tx, sale.totals.creditAppliedCents, {
@@ -51,7 +59,10 @@ export function makeOrder(shop: Shop, checkout: Checkout, paidAt: Date): Promise
 export async function releaseHolds(tx: Tx, checkout: Checkout): Promise<boolean> {
   if (!(await claim(tx, checkout, 'closed'))) return false;
   const { lines, totals } = checkout.sale;
-  await releaseStock(tx, lines.map((line) => line.shown));
+  await releaseStock(
+    tx,
+    lines.map((line) => line.shown),
+  );
   await releaseCredit(tx, checkout.userId, totals.creditAppliedCents);
   return true;
 }

@@ -1,4 +1,4 @@
 export { closeOpenCheckout } from './close-checkout';
-export { readOpenCheckout } from './read-checkout';
 export { isOwnPayment } from './create-payment';
+export { readOpenCheckout } from './read-checkout';
 export { reconcilePayment, settlePayment } from './settle-checkout';

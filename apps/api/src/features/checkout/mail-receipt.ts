@@ -28,7 +28,10 @@ const selectLines = prepared((db) =>
     .orderBy(orderItems.position),
 );
 
-export async function mailReceipt({ db, mail, config }: Shop, { orderId }: { orderId: string }): Promise<void> {
+export async function mailReceipt(
+  { db, mail, config }: Shop,
+  { orderId }: { orderId: string },
+): Promise<void> {
   const [bought] = await selectOrder(db, { orderId });
   if (!bought) return;
   const { order, email } = bought;

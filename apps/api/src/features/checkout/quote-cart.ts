@@ -24,9 +24,10 @@ export async function quoteCart(shop: Shop, userId: string, request: QuoteReques
   const basis = await readBasis(shop.db, now, userId, request);
   const { settings, lines, address, certificate } = basis;
   const shippingRates = address ? await offerRates(shop, settings, address, lines) : [];
-  const rate = 
+  const rate =
     shippingRates.find(({ id }) => id === (request.shippingRateId ?? id)) ??
-    (request.orCheapest ? shippingRates[0] : undefined) ?? null;
+    (request.orCheapest ? shippingRates[0] : undefined) ??
+    null;
   if (address && !rate)
     throw invalidField('shippingRateId', 'That shipping rate is not offered for this cart. Choose another.');
 

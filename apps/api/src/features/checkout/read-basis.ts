@@ -60,12 +60,20 @@ export async function readBasis(db: Db, now: Date, userId: string, request: Quot
   const facts = {
     lines,
     address,
-    certificate: await validCertificate(db, { userId, state, today: shopDay(now, settings.calendar.timeZone) }),
+    certificate: await validCertificate(db, {
+      userId,
+      state,
+      today: shopDay(now, settings.calendar.timeZone),
+    }),
     vipPercent: await vipPercent(db, settings, userId),
     creditCents: useCredit ? (await readBalance(db, userId)).balanceCents : 0,
     leadDays,
     promise: shipPromise(settings.calendar, now, leadDays),
   };
   const { handling, flatRates, taxTable, cashbackPercent, address: origin } = settings;
-  return { ...facts, settings, fingerprint: fingerprintOf([facts, handling, flatRates, taxTable, cashbackPercent, origin]) };
+  return {
+    ...facts,
+    settings,
+    fingerprint: fingerprintOf([facts, handling, flatRates, taxTable, cashbackPercent, origin]),
+  };
 }

@@ -26,7 +26,8 @@ async function pay(
   charge: (paymentId: string) => Promise<PaymentState>,
 ): Promise<CheckoutStatus> {
   const checkout = await readCheckout(shop.db, userId, orderId);
-  if (checkout.status === 'paid' || checkout.sale.totals.totalCents === 0) return settleCheckout(shop, checkout);
+  if (checkout.status === 'paid' || checkout.sale.totals.totalCents === 0)
+    return settleCheckout(shop, checkout);
   const paymentId = await payableId(shop, checkout);
   return settleCheckout(shop, { ...checkout, paymentId }, await charge(paymentId));
 }
@@ -47,7 +48,9 @@ export const handlers: Handler[] = [
   handle('confirmPayment', async (shop, { userId, input: { orderId, cardToken, saveCard } }) => {
     const { payWithTestCard } = shop.payments;
     if (!payWithTestCard) throw new ApiError('not_found', 'This shop takes no test cards.');
-    return pay(shop, { userId, orderId }, (id) => payWithTestCard(id, cardToken, saveCard ? userId : undefined));
+    return pay(shop, { userId, orderId }, (id) =>
+      payWithTestCard(id, cardToken, saveCard ? userId : undefined),
+    );
   }),
   handle('payWithSavedCard', async (shop, { userId, input: { orderId, cardId } }) => {
     const card = await readCard(shop, userId, cardId);

@@ -23,13 +23,20 @@ async function refundStray(
     await refundCard(shop, tx, stray);
 }
 
-async function paymentStateOf({ payments, clock }: Shop, { sale, paymentId }: Checkout): Promise<PaymentState> {
+async function paymentStateOf(
+  { payments, clock }: Shop,
+  { sale, paymentId }: Checkout,
+): Promise<PaymentState> {
   if (sale.totals.totalCents === 0) return { status: 'succeeded', amountCents: 0, paidAt: clock.now() };
   return paymentId ? payments.state(paymentId) : { status: 'open' };
 }
 
 /** The one way a checkout becomes an order. Safe to repeat, and to run from several places at once. */
-export async function settleCheckout(shop: Shop, checkout: Checkout, known?: PaymentState): Promise<CheckoutStatus> {
+export async function settleCheckout(
+  shop: Shop,
+  checkout: Checkout,
+  known?: PaymentState,
+): Promise<CheckoutStatus> {
   const { db } = shop;
   const { id: orderId, userId, paymentId } = checkout;
   const { totalCents } = checkout.sale.totals;
@@ -52,7 +59,11 @@ export async function settleCheckout(shop: Shop, checkout: Checkout, known?: Pay
       await refundStray(shop, tx, { orderId, paymentId, amountCents: state.amountCents }, why);
     });
   } else {
-    return { ...reply, status: 'pending', ...(state.status !== 'open' && { waitingFor: WAITING[state.status] }) };
+    return {
+      ...reply,
+      status: 'pending',
+      ...(state.status !== 'open' && { waitingFor: WAITING[state.status] }),
+    };
   }
   return settleCheckout(shop, await readCheckout(db, userId, orderId));
 }
@@ -78,5 +89,7 @@ export async function reconcilePayment(
   if (!outcome && (await settlePayment(shop, paymentId))?.status === 'paid') return;
   if (await shop.db.$count(orders, eq(orders.paymentIntentId, paymentId))) return;
   const stray = { orderId, paymentId, amountCents: state.amountCents };
-  await shop.db.transaction((tx) => refundStray(shop, tx, stray, 'Money arrived after its checkout had closed'));
+  await shop.db.transaction((tx) =>
+    refundStray(shop, tx, stray, 'Money arrived after its checkout had closed'),
+  );
 }

@@ -67,7 +67,8 @@ export async function joinVip(
 export async function cancelVip(shop: Shop, userId: string): Promise<Membership> {
   const member = await readMembership(shop.db, userId);
   if (member?.status !== 'active') throw new ApiError('wrong_state', 'You have no membership to cancel.');
-  if (member.subscriptionId) await shop.payments.subscriptions.change(member.subscriptionId, { isEnding: true });
+  if (member.subscriptionId)
+    await shop.payments.subscriptions.change(member.subscriptionId, { isEnding: true });
   else await endMembership(shop, userId);
   return describeMembership(shop, userId, true);
 }

@@ -9,7 +9,10 @@ import type { Settings } from '../settings';
 export type MembershipRow = typeof memberships.$inferSelect;
 
 const selectMembership = prepared((db) =>
-  db.select().from(memberships).where(eq(memberships.userId, sql.placeholder('userId'))),
+  db
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, sql.placeholder('userId'))),
 );
 
 export const readMembership = async (db: Db, userId: string): Promise<MembershipRow | undefined> =>
@@ -38,7 +41,14 @@ export async function syncMembership(shop: Shop, userId: string): Promise<void> 
   if (!subscription) return;
   const { id: subscriptionId, tierId, periodEndsAt, isEnding } = subscription;
   const isActive = subscription.status === 'active';
-  const set = { status: isActive ? 'active' : 'lapsed', tierId, subscriptionId, periodEndsAt, isEnding, askedAt } as const;
+  const set = {
+    status: isActive ? 'active' : 'lapsed',
+    tierId,
+    subscriptionId,
+    periodEndsAt,
+    isEnding,
+    askedAt,
+  } as const;
   const isNewer = or(isNull(memberships.askedAt), lte(memberships.askedAt, askedAt));
   if (isActive)
     await shop.db
@@ -60,7 +70,9 @@ export async function sweepMemberships(shop: Shop): Promise<void> {
     .from(memberships)
     .where(and(eq(memberships.status, 'active'), lte(memberships.periodEndsAt, shop.clock.now())));
   for (const { userId } of due)
-    await syncMembership(shop, userId).catch((err) => shop.log.error({ err }, 'A membership could not be checked'));
+    await syncMembership(shop, userId).catch((err) =>
+      shop.log.error({ err }, 'A membership could not be checked'),
+    );
 }
 
 /** Stops billing and benefits at once. */

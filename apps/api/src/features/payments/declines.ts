@@ -9,19 +9,27 @@ const HOUR_AGO = sql`now() - interval '1 hour'`;
 
 /** Returns false when this attempt was counted before. */
 export async function countDecline(db: Db, userId: string, attemptId: string): Promise<boolean> {
-  return (await db.insert(cardDeclines).values({ userId, attemptId }).onConflictDoNothing().returning()).length > 0;
+  return (
+    (await db.insert(cardDeclines).values({ userId, attemptId }).onConflictDoNothing().returning()).length > 0
+  );
 }
 
 /** Many declines are how stolen cards get tested, so they pause the customer's checkout. */
 export async function isPaused({ db, config }: Shop, userId: string): Promise<boolean> {
   if (config.RATE_LIMITS === 'off') return false;
-  const recent = await db.$count(cardDeclines, and(eq(cardDeclines.userId, userId), gt(cardDeclines.at, HOUR_AGO)));
+  const recent = await db.$count(
+    cardDeclines,
+    and(eq(cardDeclines.userId, userId), gt(cardDeclines.at, HOUR_AGO)),
+  );
   return recent > 0 && recent >= (await readSettings(db)).declinesPerHour;
 }
 
 export async function refuseIfPaused(shop: Shop, userId: string): Promise<void> {
   if (await isPaused(shop, userId))
-    throw new ApiError('rate_limited', 'Too many cards were declined. Your cart is saved: try again in an hour.');
+    throw new ApiError(
+      'rate_limited',
+      'Too many cards were declined. Your cart is saved: try again in an hour.',
+    );
 }
 
 export async function forgetOldDeclines({ db }: Shop): Promise<void> {

@@ -17,7 +17,10 @@ export async function ensurePayer(shop: Shop, userId: string): Promise<string> {
   const { db, payments } = shop;
   const known = await findPayer(shop, userId);
   if (known || !payments.customers) return known as string;
-  const [user] = await db.select({ id: users.id, email: users.email }).from(users).where(eq(users.id, userId));
+  const [user] = await db
+    .select({ id: users.id, email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
   const made = await payments.customers.create(found(user, 'account'));
   const { customerId } = only(
     await db
@@ -47,5 +50,8 @@ export async function listCards(shop: Shop, userId: string): Promise<SavedCard[]
 }
 
 export async function readCard(shop: Shop, userId: string, cardId: string): Promise<SavedCard> {
-  return found((await listCards(shop, userId)).find(({ id }) => id === cardId), 'card');
+  return found(
+    (await listCards(shop, userId)).find(({ id }) => id === cardId),
+    'card',
+  );
 }

@@ -16,7 +16,9 @@ export async function markDelivered(db: Db, trackingNumber: string, at: Date): P
       .select({ id: orderItems.id })
       .from(orderItems)
       .leftJoin(labels, eq(labels.trackingNumber, orderItems.trackingNumber))
-      .where(and(eq(orderItems.orderId, orderId), ne(orderItems.state, 'cancelled'), isNull(labels.deliveredAt)));
+      .where(
+        and(eq(orderItems.orderId, orderId), ne(orderItems.state, 'cancelled'), isNull(labels.deliveredAt)),
+      );
     if (onTheWay.length === 0) arrived.push(orderId);
   }
   return arrived;

@@ -1,3 +1,3 @@
 export { buyLabel, type Label, purgeLabels } from './buy-label';
-export { offerRates } from './offer-rates';
 export { markDelivered } from './deliveries';
+export { offerRates } from './offer-rates';

@@ -69,11 +69,18 @@ export async function listCertificates(shop: Shop, userId: string): Promise<Cert
   return rows.map(await certificateShaper(shop));
 }
 
-export async function addCertificate(shop: Shop, userId: string, details: CertificateDetails): Promise<Certificate> {
+export async function addCertificate(
+  shop: Shop,
+  userId: string,
+  details: CertificateDetails,
+): Promise<Certificate> {
   if (details.expiresOn < (await todayOf(shop))) throw invalidField('expiresOn', 'That date has passed.');
   if ((await shop.db.$count(certificates, eq(certificates.userId, userId))) >= MAX_CERTIFICATES)
     throw new ApiError('over_limit', 'You have 100 certificates. Remove one first.');
-  const rows = await shop.db.insert(certificates).values({ ...details, userId, status: 'pending' }).returning();
+  const rows = await shop.db
+    .insert(certificates)
+    .values({ ...details, userId, status: 'pending' })
+    .returning();
   return (await certificateShaper(shop))(only(rows));
 }
 

@@ -19,7 +19,10 @@ export async function listCustomerCertificates(
   shop: Shop,
   { status, userId, page }: ParsedInput<'listCustomerCertificates'>,
 ): Promise<Reply<'listCustomerCertificates'>> {
-  const wanted = and(status && eq(certificates.status, status), userId ? eq(certificates.userId, userId) : undefined);
+  const wanted = and(
+    status && eq(certificates.status, status),
+    userId ? eq(certificates.userId, userId) : undefined,
+  );
   const rows = await withCustomer(shop)
     .where(wanted)
     .orderBy(desc(certificates.createdAt))
@@ -56,7 +59,10 @@ export async function mailReview(shop: Shop, { id }: { id: string }): Promise<vo
   const what = `Your ${US_STATES[state]} resale certificate`;
   const outcome =
     status === 'approved'
-      ? { subject: `${what} is approved`, text: `Orders in that state carry no sales tax through ${expiresOn}.` }
+      ? {
+          subject: `${what} is approved`,
+          text: `Orders in that state carry no sales tax through ${expiresOn}.`,
+        }
       : { subject: `${what} was not accepted`, text: `${note}\n\nYou can send another from your account.` };
   await shop.mail.send({ to: review.customerEmail, ...outcome });
 }

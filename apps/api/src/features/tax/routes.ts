@@ -2,7 +2,12 @@ import { type Handler, handle, OK } from '../../http/handle';
 import { defineJob } from '../../jobs/define-job';
 import { work } from '../../jobs/work';
 import { addCertificate, attachFile, deleteCertificate, listCertificates } from './certificates';
-import { listCustomerCertificates, mailReview, reviewCertificate, reviewMailJob } from './review-certificates';
+import {
+  listCustomerCertificates,
+  mailReview,
+  reviewCertificate,
+  reviewMailJob,
+} from './review-certificates';
 import { reportTax, reportTaxJob, sweepTaxRecords } from './tax-records';
 
 export const handlers: Handler[] = [
@@ -11,7 +16,9 @@ export const handlers: Handler[] = [
     return { items, total: items.length };
   }),
   handle('addCertificate', (shop, { userId, input }) => addCertificate(shop, userId, input)),
-  handle('attachCertificateFile', (shop, { userId, input, files }) => attachFile(shop, userId, input.id, files[0].path)),
+  handle('attachCertificateFile', (shop, { userId, input, files }) =>
+    attachFile(shop, userId, input.id, files[0].path),
+  ),
   handle('deleteCertificate', async (shop, { userId, input }) => {
     await deleteCertificate(shop, userId, input.id);
     return OK;

@@ -14,7 +14,13 @@ export async function reportTaxLater({ tax, jobs }: Shop, tx: Tx, orderId: strin
   if (tax.books) await jobs.enqueue(tx, reportTaxJob, { orderId });
 }
 
-export async function recordTax(shop: Shop, tx: Tx, orderId: string, sale: Sale, soldAt: Date): Promise<void> {
+export async function recordTax(
+  shop: Shop,
+  tx: Tx,
+  orderId: string,
+  sale: Sale,
+  soldAt: Date,
+): Promise<void> {
   await tx.insert(taxRecords).values({ orderId, ...sale.taxBasis, taxCents: sale.totals.taxCents, soldAt });
   await reportTaxLater(shop, tx, orderId);
 }

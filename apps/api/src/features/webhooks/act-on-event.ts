@@ -33,7 +33,10 @@ async function holdDisputed(
       .select({ id: orderItems.id })
       .from(orderItems)
       .where(and(eq(orderItems.orderId, order.id), notInArray(orderItems.state, [...GONE])));
-    const locked = await lockItems(tx, inShop.map(({ id }) => id));
+    const locked = await lockItems(
+      tx,
+      inShop.map(({ id }) => id),
+    );
     const holding = locked.filter(({ item }) => !GONE.some((state) => state === item.state));
     await moveItems(shop, tx, holding, { state: 'held' });
   });
@@ -52,7 +55,10 @@ export async function actOnPaymentEvent(shop: Shop, event: PaymentEvent): Promis
   }
 }
 
-export async function actOnDelivery(shop: Shop, { trackingNumber }: { trackingNumber: string }): Promise<void> {
+export async function actOnDelivery(
+  shop: Shop,
+  { trackingNumber }: { trackingNumber: string },
+): Promise<void> {
   for (const orderId of await markDelivered(shop.db, trackingNumber, shop.clock.now()))
     await completeShippedOrder(shop, orderId);
 }

@@ -25,11 +25,14 @@ function toState(intent: Stripe.PaymentIntent): PaymentState {
     };
   if (status === 'canceled') return { status: 'canceled' };
   if (status === 'requires_action') return { status: 'needsAction' };
-  if (status !== 'requires_payment_method' && status !== 'requires_confirmation') return { status: 'processing' };
+  if (status !== 'requires_payment_method' && status !== 'requires_confirmation')
+    return { status: 'processing' };
   if (!error) return { status: 'open' };
   return {
     status: 'declined',
-    message: (error.type === 'card_error' && error.message) || 'Your bank did not approve it. Try again, or use another card.',
+    message:
+      (error.type === 'card_error' && error.message) ||
+      'Your bank did not approve it. Try again, or use another card.',
     // A failed 3-D Secure check makes no charge.
     attemptId: error.charge ?? `${intent.id} ${error.payment_method?.id}`,
   };
@@ -53,7 +56,8 @@ export function stripePayments(stripe: Stripe, { webhookSecret, ...keys }: Strip
   return withProviderErrors<PaymentProvider>({
     name: 'stripe',
     customers: withProviderErrors<NonNullable<PaymentProvider['customers']>>({
-      create: async ({ id, email }) => (await stripe.customers.create({ email, metadata: { userId: id } })).id,
+      create: async ({ id, email }) =>
+        (await stripe.customers.create({ email, metadata: { userId: id } })).id,
       remove: async (id) => void (await stripe.customers.del(id).catch(allowRefusal)),
     }),
     async create({ checkoutId, amountCents, customerId, seal }) {
@@ -96,7 +100,10 @@ export function stripePayments(stripe: Stripe, { webhookSecret, ...keys }: Strip
       for await (const refund of stripe.refunds.list({ payment_intent: paymentId, limit: 100 }))
         if (refund.metadata?.key === key) return toRefundState(refund);
       return stripe.refunds
-        .create({ payment_intent: paymentId, amount: amountCents, metadata: { key } }, { idempotencyKey: key })
+        .create(
+          { payment_intent: paymentId, amount: amountCents, metadata: { key } },
+          { idempotencyKey: key },
+        )
         .then(toRefundState, (error: unknown) => {
           if (!isRefusal(error)) throw error;
           return { status: 'failed', problem: error.message };
@@ -107,7 +114,13 @@ export function stripePayments(stripe: Stripe, { webhookSecret, ...keys }: Strip
       const { data } = await stripe.customers.listPaymentMethods(customerId, wanted);
       return data.flatMap(({ id, card }) =>
         card
-          ? { id, brand: card.brand, last4: card.last4, expiryMonth: card.exp_month, expiryYear: card.exp_year }
+          ? {
+              id,
+              brand: card.brand,
+              last4: card.last4,
+              expiryMonth: card.exp_month,
+              expiryYear: card.exp_year,
+            }
           : [],
       );
     },

@@ -62,10 +62,19 @@ const toRate = ({ carrier, service, rate, delivery_days }: z.output<typeof rateR
 });
 
 /** Over plain HTTP, since EasyPost's SDK ignores time-outs and rejects some correctly signed events. */
-export function easyPostShipping({ apiKey, webhookSecret, apiUrl, timeoutMs }: EasyPostSettings): ShippingProvider {
+export function easyPostShipping({
+  apiKey,
+  webhookSecret,
+  apiUrl,
+  timeoutMs,
+}: EasyPostSettings): ShippingProvider {
   const headers = { authorization: `Basic ${btoa(`${apiKey}:`)}`, 'content-type': 'application/json' };
 
-  async function fetchAs<Value>(url: string, init: RequestInit, read: (reply: Response) => Promise<Value>): Promise<Value> {
+  async function fetchAs<Value>(
+    url: string,
+    init: RequestInit,
+    read: (reply: Response) => Promise<Value>,
+  ): Promise<Value> {
     try {
       const reply = await fetch(url, { ...init, signal: AbortSignal.timeout(timeoutMs) });
       if (reply.ok) return await read(reply);
@@ -89,7 +98,12 @@ export function easyPostShipping({ apiKey, webhookSecret, apiUrl, timeoutMs }: E
         reference,
         from_address: toAddress(from),
         to_address: toAddress(to),
-        parcel: { weight: parcel.weightOz, length: parcel.lengthIn, width: parcel.widthIn, height: parcel.heightIn },
+        parcel: {
+          weight: parcel.weightOz,
+          length: parcel.lengthIn,
+          width: parcel.widthIn,
+          height: parcel.heightIn,
+        },
         options: { label_format: 'PNG', label_size: '4x6' },
       },
     });
@@ -105,10 +119,14 @@ export function easyPostShipping({ apiKey, webhookSecret, apiUrl, timeoutMs }: E
       return [...new Map(dearestFirst.map((rate) => [rate.id, rate])).values()];
     },
     async addressProblem(address) {
-      const { verifications } = await call(addressReply, '/addresses', { address: toAddress(address), verify: true });
+      const { verifications } = await call(addressReply, '/addresses', {
+        address: toAddress(address),
+        verify: true,
+      });
       const { success, errors } = verifications.delivery;
       if (success) return null;
-      if (errors.some(({ code }) => CHECK_OUTAGES.test(code))) throw new ProviderError('EasyPost', errors[0]?.message);
+      if (errors.some(({ code }) => CHECK_OUTAGES.test(code)))
+        throw new ProviderError('EasyPost', errors[0]?.message);
       return errors[0]?.message.replace(/\.$/, '').toLowerCase() ?? 'address not found';
     },
     createShipment: async (shipment, reference) => (await create(shipment, reference)).id,
@@ -123,15 +141,28 @@ export function easyPostShipping({ apiKey, webhookSecret, apiUrl, timeoutMs }: E
       }
       const { tracking_code: trackingNumber, selected_rate: rate, postage_label: label } = shipment;
       if (!trackingNumber || !rate || !label) throw new ProviderError('EasyPost', 'The label is not ready');
-      const png = await fetchAs(label.label_url, {}, async (reply) => new Uint8Array(await reply.arrayBuffer()));
-      return { trackingNumber, carrier: rate.carrier, service: rate.service, costCents: toRate(rate).priceCents, png };
+      const png = await fetchAs(
+        label.label_url,
+        {},
+        async (reply) => new Uint8Array(await reply.arrayBuffer()),
+      );
+      return {
+        trackingNumber,
+        carrier: rate.carrier,
+        service: rate.service,
+        costCents: toRate(rate).priceCents,
+        png,
+      };
     },
     readEvent(rawBody, signature) {
       const mac = createHmac('sha256', webhookSecret.normalize('NFKD')).update(rawBody).digest('hex');
       const [given, right] = [Buffer.from(signature), Buffer.from(`hmac-sha256-hex=${mac}`)];
       if (given.length !== right.length || !timingSafeEqual(given, right)) return undefined;
       const { id, result } = eventBody.parse(JSON.parse(rawBody));
-      return { id, deliveredTrackingNumber: (result?.status === 'delivered' && result.tracking_code) || null };
+      return {
+        id,
+        deliveredTrackingNumber: (result?.status === 'delivered' && result.tracking_code) || null,
+      };
     },
   };
 }

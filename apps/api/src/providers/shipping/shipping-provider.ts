@@ -36,5 +36,8 @@ export interface ShippingProvider {
     choose: (rates: ShippingRate[]) => ShippingRate,
   ): Promise<BoughtLabel>;
   /** Undefined when the signature is wrong. */
-  readEvent?(rawBody: string, signature: string): { id: string; deliveredTrackingNumber: string | null } | undefined;
+  readEvent?(
+    rawBody: string,
+    signature: string,
+  ): { id: string; deliveredTrackingNumber: string | null } | undefined;
 }

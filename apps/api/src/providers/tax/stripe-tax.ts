@@ -22,7 +22,10 @@ function groupAlike(lines: TaxRequest['lines']): Line[][] {
     groups.set(key, group);
   }
   if (groups.size > MAX_LINES)
-    throw new ApiError('over_limit', 'This cart has too many kinds of garment to work out tax. Split the order.');
+    throw new ApiError(
+      'over_limit',
+      'This cart has too many kinds of garment to work out tax. Split the order.',
+    );
   return [...groups.values()];
 }
 
@@ -35,7 +38,14 @@ export function stripeTax(stripe: Stripe): TaxProvider {
         .create({
           currency: 'usd',
           customer_details: {
-            address: { line1, line2: line2 || undefined, city, state, postal_code: zip.slice(0, 5), country: 'US' },
+            address: {
+              line1,
+              line2: line2 || undefined,
+              city,
+              state,
+              postal_code: zip.slice(0, 5),
+              country: 'US',
+            },
             address_source: 'shipping',
             taxability_override: isExempt ? 'customer_exempt' : 'none',
           },
@@ -63,10 +73,17 @@ export function stripeTax(stripe: Stripe): TaxProvider {
       const lineTaxCents = lines.map(() => 0);
       for (const { reference, amount_tax } of taxed.data) {
         const group = groups[Number(reference)] ?? [];
-        const shares = spreadCents(amount_tax, group.map((line) => line.amountCents));
+        const shares = spreadCents(
+          amount_tax,
+          group.map((line) => line.amountCents),
+        );
         for (const [place, { index }] of group.entries()) lineTaxCents[index] = shares[place] ?? 0;
       }
-      return { lineTaxCents, feesTaxCents: calculation.tax_amount_exclusive - sum(lineTaxCents), calculationId };
+      return {
+        lineTaxCents,
+        feesTaxCents: calculation.tax_amount_exclusive - sum(lineTaxCents),
+        calculationId,
+      };
     },
     books: withProviderErrors<NonNullable<TaxProvider['books']>>({
       async record(calculation, reference) {

@@ -46,7 +46,15 @@ export function AddressChoice({ request, addresses, change }: Delivery): ReactEl
           label="Add an address"
           onPress={() => setSheet('add')}
         />
-        {chosen && <Button kind="quiet" icon={Pencil} label="Edit" spokenAs="Edit this address" onPress={() => setSheet('edit')} />}
+        {chosen && (
+          <Button
+            kind="quiet"
+            icon={Pencil}
+            label="Edit"
+            spokenAs="Edit this address"
+            onPress={() => setSheet('edit')}
+          />
+        )}
       </Box>
       {(sheet === 'add' || sheet === 'edit') && (
         <AddressSheet address={sheet === 'edit' ? chosen : undefined} onSaved={choose} onClose={close} />

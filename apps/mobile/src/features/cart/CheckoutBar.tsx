@@ -47,7 +47,9 @@ export function CheckoutBar({ quote, isQuoting, blocker, change }: Props): React
           action={{ label: 'See payment', onPress: () => navigate('Payment', { orderId: pendingId }) }}
         />
       )}
-      {warning !== undefined && <Notice tone="warning" title={change && 'Check before you pay'} message={warning} />}
+      {warning !== undefined && (
+        <Notice tone="warning" title={change && 'Check before you pay'} message={warning} />
+      )}
       {blocker !== undefined && (
         <Text variant="caption" tone="secondary" align="center">
           {blocker}
@@ -59,7 +61,9 @@ export function CheckoutBar({ quote, isQuoting, blocker, change }: Props): React
         label={quote ? `${verb} · ${formatCents(quote.totalCents)}` : 'Checkout'}
         disabled={!quote || isQuoting || blocker !== undefined}
         busy={isRunning}
-        onPress={() => quote && checkOut(quote).catch(() => dispatch(api.util.invalidateTags(['cart', 'me'])))}
+        onPress={() =>
+          quote && checkOut(quote).catch(() => dispatch(api.util.invalidateTags(['cart', 'me'])))
+        }
       />
     </>
   );

@@ -26,7 +26,12 @@ export function DeliverySection({ delivery, quote, hasBlanks }: Props): ReactEle
   const flatCents = shop && Math.min(...shop.flatRates.map((rate) => rate.priceCents));
   return (
     <Section title="Delivery">
-      <Segmented label="Delivery" options={WAYS} value={fulfillment} onChange={(way) => change({ fulfillment: way })} />
+      <Segmented
+        label="Delivery"
+        options={WAYS}
+        value={fulfillment}
+        onChange={(way) => change({ fulfillment: way })}
+      />
       {quote && (
         <Text variant="strong" tone={quote.sameDay ? 'success' : 'text'}>
           {promiseWords({ ...quote, fulfillment })}
@@ -34,7 +39,8 @@ export function DeliverySection({ delivery, quote, hasBlanks }: Props): ReactEle
       )}
       {fulfillment === 'pickup' && shop && (
         <Text variant="caption" tone="secondary">
-          {formatAddress(shop.address)}. Open {formatClock(shop.pickupHours.opens)} to {formatClock(shop.pickupHours.closes)}.
+          {formatAddress(shop.address)}. Open {formatClock(shop.pickupHours.opens)} to{' '}
+          {formatClock(shop.pickupHours.closes)}.
         </Text>
       )}
       {fulfillment === 'ship' && (
@@ -56,7 +62,9 @@ export function DeliverySection({ delivery, quote, hasBlanks }: Props): ReactEle
                 <ChoiceRow
                   key={id}
                   label={name}
-                  detail={deliveryDays ? `About ${countOf(deliveryDays, 'business day')} in transit` : undefined}
+                  detail={
+                    deliveryDays ? `About ${countOf(deliveryDays, 'business day')} in transit` : undefined
+                  }
                   price={formatCents(priceCents)}
                   selected={id === quote.shippingRateId}
                   onPress={() => change({ shippingRateId: id })}

@@ -23,13 +23,30 @@ function TradeSheet({ request, change, onClose }: Delivery & { onClose: () => vo
   const { poNumber, blind, senderName, fulfillment } = request;
   const form = useForm({
     resolver: zodResolver(tradeForm),
-    defaultValues: { poNumber, blind, senderName: senderName ?? (me?.businessName || me?.name)?.slice(0, 60) },
+    defaultValues: {
+      poNumber,
+      blind,
+      senderName: senderName ?? (me?.businessName || me?.name)?.slice(0, 60),
+    },
   });
   const { control } = form;
   const { field } = useController({ control, name: 'blind' });
   return (
-    <FormSheet title="Trade details" action="Save" done="Saved" form={form} onSubmit={async (values) => change(values)} onClose={onClose}>
-      <FormField control={control} name="poNumber" label="PO number" hint="Shown on your receipt." autoCorrect={false} />
+    <FormSheet
+      title="Trade details"
+      action="Save"
+      done="Saved"
+      form={form}
+      onSubmit={async (values) => change(values)}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="poNumber"
+        label="PO number"
+        hint="Shown on your receipt."
+        autoCorrect={false}
+      />
       {fulfillment === 'ship' && (
         <ToggleRow
           label="Ship blind"
@@ -38,18 +55,29 @@ function TradeSheet({ request, change, onClose }: Delivery & { onClose: () => vo
           onChange={field.onChange}
         />
       )}
-      {fulfillment === 'ship' && field.value && <FormField control={control} name="senderName" label="Sender name" />}
+      {fulfillment === 'ship' && field.value && (
+        <FormField control={control} name="senderName" label="Sender name" />
+      )}
     </FormSheet>
   );
 }
 
-export function OrderOptions({ delivery, quote }: { delivery: Delivery; quote: Quote | undefined }): ReactElement {
+export function OrderOptions({
+  delivery,
+  quote,
+}: {
+  delivery: Delivery;
+  quote: Quote | undefined;
+}): ReactElement {
   const { navigate } = useNavigate();
   const me = useMe().data;
   const [isOpen, setOpen] = useState(false);
   const { poNumber, blind, senderName, fulfillment, useCredit } = delivery.request;
   const creditCents = me ? me.storeCreditCents + me.cashbackCents : 0;
-  const terms = [poNumber && `PO ${poNumber}`, fulfillment === 'ship' && blind && `Ships blind from ${senderName}`];
+  const terms = [
+    poNumber && `PO ${poNumber}`,
+    fulfillment === 'ship' && blind && `Ships blind from ${senderName}`,
+  ];
   return (
     <Card gap={0} padY={4}>
       {creditCents > 0 && (

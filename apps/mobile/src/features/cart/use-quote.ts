@@ -44,6 +44,7 @@ export function useQuote(
   const isSettled =
     !query.isFetching && !cart.isFetching && query.currentData?.subtotalCents === cart.data.subtotalCents;
   if (quote && isSettled && first?.choices !== choices) setFirst({ choices, quote });
-  const change = quote && isSettled && first?.choices === choices ? differences(first.quote, quote) : undefined;
+  const change =
+    quote && isSettled && first?.choices === choices ? differences(first.quote, quote) : undefined;
   return { query, quote, change };
 }

@@ -17,7 +17,9 @@ export default function CardsScreen(): ReactElement {
   return (
     <Screen title="Saved cards" narrow actions={null}>
       {!cards && <Pending of={[query]} heights={[76, 76]} />}
-      {cards?.length === 0 && <EmptyState icon={CreditCard} message="No saved cards. You can save one when you pay." />}
+      {cards?.length === 0 && (
+        <EmptyState icon={CreditCard} message="No saved cards. You can save one when you pay." />
+      )}
       <Box gap={12}>
         {cards?.map((card) => (
           <Card key={card.id} row padY={12}>

@@ -27,15 +27,34 @@ export function CertificateSheet({ onClose }: { onClose: () => void }): ReactEle
   });
   const { control } = form;
   return (
-    <FormSheet title="Resale certificate" action="Send for review" done="Sent for review" form={form} onSubmit={add} onClose={onClose}>
+    <FormSheet
+      title="Resale certificate"
+      action="Send for review"
+      done="Sent for review"
+      form={form}
+      onSubmit={add}
+      onClose={onClose}
+    >
       <FormField control={control} name="businessName" label="Business name" />
-      <FormField control={control} name="number" label="Permit number" autoCapitalize="characters" autoCorrect={false} />
+      <FormField
+        control={control}
+        name="number"
+        label="Permit number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <Box row align="flex-start" gap={12}>
         <Box grow>
           <FormField control={control} name="state" label="State" autoCapitalize="characters" />
         </Box>
         <Box grow>
-          <FormField control={control} name="expiresOn" label="Expires" placeholder="MM/DD/YYYY" inputMode="numeric" />
+          <FormField
+            control={control}
+            name="expiresOn"
+            label="Expires"
+            placeholder="MM/DD/YYYY"
+            inputMode="numeric"
+          />
         </Box>
       </Box>
     </FormSheet>

@@ -43,7 +43,11 @@ function CertificateCard({ certificate }: { certificate: Certificate }): ReactEl
             {fileUrl === null ? '' : ' · Form attached'}
           </Text>
         </Box>
-        <IconButton label={`Remove the ${US_STATES[state]} certificate`} icon={Trash} onPress={() => setLeaving(true)} />
+        <IconButton
+          label={`Remove the ${US_STATES[state]} certificate`}
+          icon={Trash}
+          onPress={() => setLeaving(true)}
+        />
       </Box>
       {status === 'rejected' && <Notice tone="error" message={note ?? ''} />}
       {attaching.error && <Notice tone="error" message={attaching.error.message} />}
@@ -77,14 +81,20 @@ export default function CertificatesScreen(): ReactElement {
     <Screen title="Resale certificates" narrow actions={null} footer={Boolean(certificates?.length) && add}>
       {!certificates && <Pending of={[query]} heights={[104, 104]} />}
       {certificates?.length === 0 ? (
-        <EmptyState icon={FileBadge} message="Buying to resell? Add your state's certificate and pay no sales tax there.">
+        <EmptyState
+          icon={FileBadge}
+          message="Buying to resell? Add your state's certificate and pay no sales tax there."
+        >
           {add}
         </EmptyState>
       ) : (
         <Box gap={12}>
-          {certificates?.map((certificate) => <CertificateCard key={certificate.id} certificate={certificate} />)}
+          {certificates?.map((certificate) => (
+            <CertificateCard key={certificate.id} certificate={certificate} />
+          ))}
           <Text variant="caption" tone="secondary">
-            Once the shop approves a certificate, orders delivered or picked up in its state carry no sales tax.
+            Once the shop approves a certificate, orders delivered or picked up in its state carry no sales
+            tax.
           </Text>
         </Box>
       )}

@@ -35,7 +35,10 @@ export function PaymentForm({ checkout, cards, isFirstTry, onSent, refetch }: Pr
     const now = await provider.getStatus(orderId);
     return now.shipDate === date && now.status !== 'closed' && now.status !== 'paid';
   }
-  const [provider, sheet] = usePaymentProvider({ note: promiseWords(checkout), stillHold: () => holdsFor(agreedDate) });
+  const [provider, sheet] = usePaymentProvider({
+    note: promiseWords(checkout),
+    stillHold: () => holdsFor(agreedDate),
+  });
 
   async function charge(): Promise<string | undefined> {
     if (!(await holdsFor(shipDate))) return undefined;
@@ -118,7 +121,11 @@ export function PaymentForm({ checkout, cards, isFirstTry, onSent, refetch }: Pr
                 onPress={() => setCardId(card.id)}
               />
             ))}
-            <ChoiceRow label="Another card" selected={cardId === NEW_CARD} onPress={() => setCardId(NEW_CARD)} />
+            <ChoiceRow
+              label="Another card"
+              selected={cardId === NEW_CARD}
+              onPress={() => setCardId(NEW_CARD)}
+            />
           </Box>
         </Section>
       )}

@@ -33,8 +33,8 @@ function Waiting({ since, onTryAgain }: { since: number; onTryAgain?: () => void
     <Box role="status">
       <EmptyState icon={Clock} message="Payment pending">
         <Text tone="secondary" align="center">
-          There is no answer yet. You can leave: if it goes through, the order appears by itself and a receipt is
-          mailed to you. You will never be charged twice.
+          There is no answer yet. You can leave: if it goes through, the order appears by itself and a receipt
+          is mailed to you. You will never be charged twice.
         </Text>
         <Button kind="primary" label="Back to Home" onPress={() => openTab('Home')} />
         {onTryAgain && <Button kind="quiet" label="Try paying again" onPress={onTryAgain} />}
@@ -74,7 +74,10 @@ export default function PaymentScreen(): ReactElement {
   let content: ReactElement;
   if (status === 'closed')
     content = (
-      <EmptyState icon={TimerOff} message="This checkout has ended. You were not charged, and your cart is saved.">
+      <EmptyState
+        icon={TimerOff}
+        message="This checkout has ended. You were not charged, and your cart is saved."
+      >
         <Button kind="primary" label="Back to cart" onPress={() => navigation.popTo('Cart')} />
       </EmptyState>
     );

@@ -32,13 +32,25 @@ export function StripeCardSheet({ Fields, keys, look, note, action, onPay, onClo
       footer={
         <>
           {error !== undefined && <Notice tone="error" message={error} />}
-          <Button kind="primary" icon={Lock} label={action} disabled={!fields} busy={isPaying} onPress={pay} />
+          <Button
+            kind="primary"
+            icon={Lock}
+            label={action}
+            disabled={!fields}
+            busy={isPaying}
+            onPress={pay}
+          />
         </>
       }
     >
       <Text tone="secondary">{note}</Text>
       {!fields && error === undefined && <Skeleton heights={[56, 56]} />}
-      <Fields keys={keys} look={look} onReady={setFields} onLoadError={() => setState({ error: NOT_LOADED })} />
+      <Fields
+        keys={keys}
+        look={look}
+        onReady={setFields}
+        onLoadError={() => setState({ error: NOT_LOADED })}
+      />
     </Sheet>
   );
 }

@@ -46,7 +46,11 @@ interface Terms {
 
 /** The provider, and the sheet that it has open, which the screen renders. */
 export function usePaymentProvider({ note, stillHold }: Terms): [PaymentProvider, ReactElement | null] {
-  const look: SheetLook = { shopName: useQuery('getShop').data?.name ?? '', isDark: useIsDark(), colors: useColors() };
+  const look: SheetLook = {
+    shopName: useQuery('getShop').data?.name ?? '',
+    isDark: useIsDark(),
+    colors: useColors(),
+  };
   const [open, setOpen] = useState<{ payment: Payment; resolve: (outcome: CardOutcome) => void }>();
   const provider: PaymentProvider = {
     createPayment,
@@ -69,7 +73,11 @@ export function usePaymentProvider({ note, stillHold }: Terms): [PaymentProvider
     if (outcome.is === 'refused') throw new ApiFailure({ code: 'conflict', message: outcome.message });
     close(outcome);
   }
-  const shared = { note, action: `Pay ${formatCents(amountCents)}`, onClose: () => close({ is: 'dismissed' }) };
+  const shared = {
+    note,
+    action: `Pay ${formatCents(amountCents)}`,
+    onClose: () => close({ is: 'dismissed' }),
+  };
   const sheet =
     keys && stripe.Fields ? (
       <StripeCardSheet {...shared} Fields={stripe.Fields} keys={keys} look={look} onPay={pay} />
@@ -77,7 +85,9 @@ export function usePaymentProvider({ note, stillHold }: Terms): [PaymentProvider
       <TestCardSheet
         {...shared}
         canSave
-        onPay={(cardToken, saveCard) => pay(() => outcomeOf(client.call('confirmPayment', { orderId, cardToken, saveCard })))}
+        onPay={(cardToken, saveCard) =>
+          pay(() => outcomeOf(client.call('confirmPayment', { orderId, cardToken, saveCard })))
+        }
       />
     );
   return [provider, sheet];

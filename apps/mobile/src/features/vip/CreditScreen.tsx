@@ -11,7 +11,11 @@ import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
 import { InkCard } from './InkCard';
 
-function EntryRow({ entry: { label, reason, amountCents, orderId, createdAt } }: { entry: CreditEntry }): ReactElement {
+function EntryRow({
+  entry: { label, reason, amountCents, orderId, createdAt },
+}: {
+  entry: CreditEntry;
+}): ReactElement {
   const { navigate } = useNavigate();
   const detail = `${label === 'cashback' ? 'Cashback' : 'Store credit'} · ${formatDate(createdAt)}`;
   const amount = (
@@ -21,7 +25,14 @@ function EntryRow({ entry: { label, reason, amountCents, orderId, createdAt } }:
     </Text>
   );
   if (orderId)
-    return <ListRow label={reason} detail={detail} after={amount} onPress={() => navigate('Order', { id: orderId })} />;
+    return (
+      <ListRow
+        label={reason}
+        detail={detail}
+        after={amount}
+        onPress={() => navigate('Order', { id: orderId })}
+      />
+    );
   return (
     // The padding stands in for the other rows' arrow, so that the amounts line up.
     <Box row gap={12} padY={8} style={{ paddingRight: 32 }}>

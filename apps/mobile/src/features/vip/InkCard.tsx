@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { Box, type Children, Text } from '../../ui';
 
 /** A heading over a row of amounts. */
-export function InkCard({ amounts, children }: { amounts: Record<string, number>; children: Children }): ReactElement {
+export function InkCard({
+  amounts,
+  children,
+}: {
+  amounts: Record<string, number>;
+  children: Children;
+}): ReactElement {
   const entries = Object.entries(amounts);
   return (
     <Box fill="ink" radius="card" pad={24} gap={24}>

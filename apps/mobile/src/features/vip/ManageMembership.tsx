@@ -34,7 +34,11 @@ export function ManageMembership({ membership, tier }: Props): ReactElement {
     return toast(`You are on ${tier.name}`);
   }
   const isChange = tier.id !== tierId;
-  const action = !isActive ? `Join ${tier.name} · ${price}` : isChange ? `Switch to ${tier.name} · ${price}` : 'Keep my membership';
+  const action = !isActive
+    ? `Join ${tier.name} · ${price}`
+    : isChange
+      ? `Switch to ${tier.name} · ${price}`
+      : 'Keep my membership';
 
   return (
     <Box gap={8}>
@@ -46,11 +50,13 @@ export function ManageMembership({ membership, tier }: Props): ReactElement {
             label={action}
             disabled={isOffline}
             busy={joining.isRunning && !sheet}
-            onPress={() => (provider === 'local' && !isBilled ? setSheet('card') : subscribe().catch(() => undefined))}
+            onPress={() =>
+              provider === 'local' && !isBilled ? setSheet('card') : subscribe().catch(() => undefined)
+            }
           />
           <Text variant="caption" tone="secondary" align="center">
-            {isBilled && isChange ? 'The change starts now. ' : ''}Renews every month until you cancel, which you can do
-            here at any time.
+            {isBilled && isChange ? 'The change starts now. ' : ''}Renews every month until you cancel, which
+            you can do here at any time.
           </Text>
         </>
       )}
@@ -59,11 +65,21 @@ export function ManageMembership({ membership, tier }: Props): ReactElement {
           label="Invoices and billing card"
           disabled={isOffline}
           busy={opening.isRunning}
-          onPress={() => openBilling().then(({ url }) => (url ? openWebPage(url) : undefined), () => undefined)}
+          onPress={() =>
+            openBilling().then(
+              ({ url }) => (url ? openWebPage(url) : undefined),
+              () => undefined,
+            )
+          }
         />
       )}
       {isActive && !isEnding && (
-        <Button kind="quiet" label="Cancel membership" disabled={isOffline} onPress={() => setSheet('cancel')} />
+        <Button
+          kind="quiet"
+          label="Cancel membership"
+          disabled={isOffline}
+          onPress={() => setSheet('cancel')}
+        />
       )}
       {sheet === 'card' && (
         <TestCardSheet

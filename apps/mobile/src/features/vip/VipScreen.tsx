@@ -30,7 +30,11 @@ function Benefits({ shop, percentOff }: { shop: ShopInfo; percentOff: number }):
   const benefits = [
     [BadgePercent, `${percentOff}% off every order`, 'On transfers and blanks, on top of quantity breaks.'],
     [Zap, 'Production priority', 'Your order prints first among those due the same day.'],
-    [PackageCheck, 'No handling fee', `Saves ${formatCents(handling.feeCents)} on orders from ${formatCents(handling.vipWaivedFromCents)}.`],
+    [
+      PackageCheck,
+      'No handling fee',
+      `Saves ${formatCents(handling.feeCents)} on orders from ${formatCents(handling.vipWaivedFromCents)}.`,
+    ],
     [Wallet, `${cashbackPercent}% cashback`, 'On goods paid by card, once the order completes.'],
   ] as const;
   return (
@@ -65,7 +69,11 @@ function Member({ membership, shop }: { membership: Membership; shop: ShopInfo }
   const tier = chosen ?? own ?? best;
   return (
     <>
-      <InkCard amounts={status === 'none' ? {} : { 'Saved so far': savedCents, 'Cashback earned': cashbackEarnedCents }}>
+      <InkCard
+        amounts={
+          status === 'none' ? {} : { 'Saved so far': savedCents, 'Cashback earned': cashbackEarnedCents }
+        }
+      >
         <Badge tone="vip" label="VIP" />
         <Text variant="display" tone="onInk">
           {isActive ? (own?.name ?? 'Member') : `Up to ${best?.percentOff ?? 0}% off`}
