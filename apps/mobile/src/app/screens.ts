@@ -4,6 +4,7 @@ import { artworkScreens } from '../features/artwork/screens';
 import { builderScreens } from '../features/builder/screens';
 import { cartScreens } from '../features/cart/screens';
 import { catalogScreens } from '../features/catalog/screens';
+import { editorScreens } from '../features/editor/screens';
 import { homeScreens } from '../features/home/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { orderScreens } from '../features/orders/screens';
@@ -18,6 +19,7 @@ export const screens: ScreenTable = {
   ...builderScreens,
   ...cartScreens,
   ...catalogScreens,
+  ...editorScreens,
   ...homeScreens,
   ...notificationScreens,
   ...orderScreens,

@@ -18,6 +18,8 @@ export interface Upload {
   failure?: string;
   /** Present when the failure was not the file's fault. */
   retry?: () => void;
+  /** Present while a PDF of several pages waits for the customer to choose one. */
+  askPage?: { artwork: Artwork; onChosen: (artwork: Artwork) => void };
 }
 
 type UploadsState = { uploads: Record<string, Upload> };
@@ -52,6 +54,11 @@ async function send(store: Store<UploadsState>, job: Job): Promise<void> {
   if ((picked.bytes ?? 0) > MAX_UPLOAD_BYTES)
     return show({ failure: 'That file is over 50 MB. Send a smaller one.' });
 
+  function finish(artwork: Artwork): void {
+    store.dispatch(uploads.actions.ended(id));
+    onDone(artwork);
+  }
+
   // Canceling an upload or signing out takes it off the list.
   const isWanted = (): boolean => id in store.getState().uploads;
   const sending = new AbortController();
@@ -66,8 +73,8 @@ async function send(store: Store<UploadsState>, job: Job): Promise<void> {
         { files: [picked.file], signal: sending.signal, onProgress: (sent) => show({ sent }) },
       );
       store.dispatch(api.util.invalidateTags(['artwork']));
-      store.dispatch(uploads.actions.ended(id));
-      onDone(artwork);
+      if (artwork.pageCount > 1) show({ sent: 1, askPage: { artwork, onChosen: finish } });
+      else finish(artwork);
       break;
     } catch (error) {
       const { code, message } = toFailure(error);

@@ -26,6 +26,8 @@ export interface Preflight {
   fixing: Finding['code'] | undefined;
   /** Why the last fix failed. */
   error: Failure | undefined;
+  /** The finding whose fix was tried last. */
+  tried: Finding['code'] | undefined;
   /** Resolves to what should be ordered in place of the job, or to undefined when it failed. */
   applyFix(finding: Finding): Promise<Fixed | undefined>;
 }
@@ -34,8 +36,9 @@ export interface Preflight {
 export function usePreflight({ artworkId: id, widthIn, finishId }: PrintJob): Preflight {
   const input = id && widthIn >= MIN_WIDTH_IN ? { id, widthIn, finishId } : skipToken;
   const check = useQuery('preflightArtwork', input, { refetchOnMountOrArgChange: 600 });
-  const [createVersion, { error }] = useAction('createArtworkVersion');
-  const [fixing, setFixing] = useState<Finding['code']>();
+  const [createVersion, { error, isRunning }] = useAction('createArtworkVersion');
+  const [tried, setTried] = useState<Finding['code']>();
+  const fixing = isRunning ? tried : undefined;
   // While another width loads, the last findings stay up, but never those of another picture.
   const [checkedId, setCheckedId] = useState<string>();
   if (id && check.currentData && checkedId !== id) setCheckedId(id);
@@ -43,12 +46,12 @@ export function usePreflight({ artworkId: id, widthIn, finishId }: PrintJob): Pr
     findings: (check.currentData ?? (checkedId === id ? check.data : undefined))?.findings ?? [],
     fixing,
     error,
+    tried,
     async applyFix({ code, fix }) {
       if (!id || !fix || fixing) return undefined;
       if (fix.editOps.length === 0) return { widthIn: fix.widthIn };
-      setFixing(code);
+      setTried(code);
       const artwork = await createVersion({ id, editOps: fix.editOps }, EDIT_CALL).catch(() => undefined);
-      setFixing(undefined);
       return artwork && { artwork, widthIn: fix.widthIn };
     },
   };

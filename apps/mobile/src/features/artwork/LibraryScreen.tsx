@@ -1,16 +1,15 @@
 import type { Artwork } from '@printshop/contract';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
-import { usePages } from '../../data/api';
 import { countOf, formatDate } from '../../data/format';
 import { useNavigate } from '../../data/navigation';
 import { Box, Button, EmptyState, Tap, Text, Thumb } from '../../ui';
 import { List } from '../../ui/List';
-import { NO_ARTWORK } from '../../widgets/ArtworkPicker';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
 import { UploadButton } from '../../widgets/UploadButton';
 import { UploadProgress } from '../../widgets/UploadProgress';
+import { useLibrary } from '../../widgets/use-library';
 import { ArtworkSheet } from './ArtworkSheet';
 
 function ArtworkTile({ artwork, onPress }: { artwork: Artwork; onPress: () => void }): ReactElement {
@@ -31,7 +30,7 @@ function ArtworkTile({ artwork, onPress }: { artwork: Artwork; onPress: () => vo
 
 export default function LibraryScreen(): ReactElement {
   const navigation = useNavigate();
-  const library = usePages('listArtwork', {});
+  const { library, searchField, emptyMessage } = useLibrary();
   const [open, setOpen] = useState<Artwork>();
   const { items = [], total = 0 } = library.data ?? {};
   const upload = <UploadButton kind="primary" many />;
@@ -44,6 +43,7 @@ export default function LibraryScreen(): ReactElement {
         renderItem={(artwork) => <ArtworkTile artwork={artwork} onPress={() => setOpen(artwork)} />}
         header={
           <Box gap={12}>
+            {searchField}
             {total > 0 && (
               <Box row gap={12}>
                 <Text tone="secondary" grow>
@@ -58,7 +58,7 @@ export default function LibraryScreen(): ReactElement {
         }
         empty={
           library.data ? (
-            <EmptyState icon={Images} message={NO_ARTWORK}>
+            <EmptyState icon={Images} message={emptyMessage}>
               {upload}
             </EmptyState>
           ) : (

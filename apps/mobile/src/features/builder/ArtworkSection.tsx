@@ -1,5 +1,6 @@
 import type { Artwork } from '@printshop/contract';
 import Images from 'lucide-react-native/icons/images';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useState } from 'react';
 import { useNavigate } from '../../data/navigation';
 import { useIsSignedIn } from '../../data/session';
@@ -9,7 +10,7 @@ import { UploadButton } from '../../widgets/UploadButton';
 import { UploadProgress } from '../../widgets/UploadProgress';
 import type { SectionProps } from './section-props';
 
-export function ArtworkSection({ data: { artwork }, change }: SectionProps): ReactElement {
+export function ArtworkSection({ data: { artwork }, plan, change }: SectionProps): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
   const [isPicking, setPicking] = useState(false);
@@ -20,9 +21,26 @@ export function ArtworkSection({ data: { artwork }, change }: SectionProps): Rea
   return (
     <Box gap={8}>
       {artwork && (
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {artwork.name} · {artwork.widthPx} × {artwork.heightPx} px
-        </Text>
+        <Box row gap={8}>
+          <Box grow>
+            <Text variant="strong" numberOfLines={1}>
+              {artwork.name}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {artwork.detailPx === null
+                ? 'Vector art, sharp at any size'
+                : `${artwork.widthPx} × ${artwork.heightPx} px`}
+            </Text>
+          </Box>
+          <Button
+            label="Edit"
+            spokenAs="Edit artwork"
+            icon={WandSparkles}
+            onPress={() =>
+              navigation.navigate('Editor', { artworkId: artwork.id, widthIn: String(plan.piece.widthIn) })
+            }
+          />
+        </Box>
       )}
       <Box row gap={8}>
         <UploadButton grow kind={artwork ? 'secondary' : 'primary'} onUploaded={choose} />

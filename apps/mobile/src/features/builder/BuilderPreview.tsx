@@ -1,27 +1,12 @@
-import type { Artwork } from '@printshop/contract';
+import type { Artwork, Finding } from '@printshop/contract';
 import type { SizeIn } from '@printshop/core';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { type ReactElement, useState } from 'react';
-import {
-  Backdrop,
-  type BackdropKind,
-  Box,
-  Icon,
-  PIGMENT,
-  Picture,
-  Tap,
-  Text,
-  useColors,
-  useIsWide,
-} from '../../ui';
+import { Backdrop, type BackdropKind, Box, Icon, Picture, Text, useColors, useIsWide } from '../../ui';
+import { BackdropPicker } from '../../widgets/BackdropPicker';
+import { FindingMarks } from './FindingMarks';
 import type { TransferPlan } from './plan-transfer';
 
-const BACKDROPS: { kind: BackdropKind; name: string }[] = [
-  { kind: 'checker', name: 'Checkerboard' },
-  { kind: 'light', name: 'Light' },
-  { kind: 'dark', name: 'Dark' },
-  { kind: '#9E2231', name: 'Red garment' },
-];
 /** Room around the proof for its dimension lines. */
 const MARGIN = 36;
 /** Past this many, a sheet's pieces are too small to tell apart, and drawing them would be slow. */
@@ -72,6 +57,7 @@ function Dimension({
 interface Props {
   plan: TransferPlan;
   artwork: Artwork | undefined;
+  findings: Finding[];
   backdrop: BackdropKind;
   onBackdrop: (kind: BackdropKind) => void;
 }
@@ -79,6 +65,7 @@ interface Props {
 function Proof({
   plan: { piece, sheet },
   artwork,
+  findings,
   backdrop,
   room,
 }: Omit<Props, 'onBackdrop'> & { room: { width: number; height: number } }): ReactElement {
@@ -115,6 +102,13 @@ function Proof({
                 label={index === 0 ? `Preview of ${artwork.name}` : ''}
               />
             )}
+            {index === 0 && findings.length > 0 && (
+              <FindingMarks
+                findings={findings}
+                width={piece.widthIn * scale}
+                height={piece.heightIn * scale}
+              />
+            )}
             {!artwork && !sheet && <Icon icon={ImagePlus} tone="secondary" size={32} />}
           </Box>
         ))}
@@ -127,7 +121,6 @@ function Proof({
 
 export function BuilderPreview({ onBackdrop, ...proof }: Props): ReactElement {
   const isWide = useIsWide();
-  const colors = useColors();
   const [room, setRoom] = useState<{ width: number; height: number }>();
   return (
     <Box
@@ -148,37 +141,7 @@ export function BuilderPreview({ onBackdrop, ...proof }: Props): ReactElement {
       >
         {room && room.height > 2 * MARGIN && <Proof {...proof} room={room} />}
       </Box>
-      <Box role="radiogroup" aria-label="Backdrop" justify="center" style={{ overflow: 'hidden' }}>
-        {BACKDROPS.map(({ kind, name }) => (
-          <Tap
-            key={kind}
-            role="radio"
-            aria-checked={kind === proof.backdrop}
-            label={name}
-            onPress={() => onBackdrop(kind)}
-            align="center"
-            justify="center"
-            radius="control"
-            style={{ width: 48 }}
-          >
-            <Box
-              radius="round"
-              style={{
-                padding: 2,
-                borderWidth: 2,
-                borderColor: kind === proof.backdrop ? colors.measure : 'transparent',
-              }}
-            >
-              <Backdrop
-                kind={kind}
-                square={6}
-                radius="round"
-                style={{ width: 26, height: 26, borderWidth: 1, borderColor: PIGMENT.silver }}
-              />
-            </Box>
-          </Tap>
-        ))}
-      </Box>
+      <BackdropPicker value={proof.backdrop} onChange={onBackdrop} />
     </Box>
   );
 }

@@ -4,10 +4,11 @@ import { useDebounced } from '../../data/use-debounced';
 import type { BackdropKind } from '../../ui';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
+import { usePreflight } from '../../widgets/use-preflight';
 import { ArtworkSection } from './ArtworkSection';
 import { BuilderPreview } from './BuilderPreview';
 import { FinishSection } from './FinishSection';
-import { PreflightNotices } from './PreflightNotices';
+import { dependsOnSize, findingsToShow, PreflightNotices } from './PreflightNotices';
 import { PriceBar } from './PriceBar';
 import { planTransfer } from './plan-transfer';
 import { QuantitySection } from './QuantitySection';
@@ -22,29 +23,47 @@ export default function BuilderScreen(): ReactElement {
   const { draft, change, drop, data, queries } = useBuilderDraft();
   const [backdrop, setBackdrop] = useState<BackdropKind>('checker');
   const settledWidthIn = useDebounced(draft.widthIn, PRICE_DEBOUNCE_MS);
-  if (!data)
+  // The preview follows the finger; prices and warnings wait for it to rest.
+  const settled = data && planTransfer({ ...draft, widthIn: settledWidthIn }, data);
+  const checked = usePreflight({
+    artworkId: settled?.problem ? undefined : data?.artwork?.id,
+    widthIn: settled?.piece.widthIn ?? 0,
+    finishId: settled?.product.finishId ?? '',
+  });
+  if (!data || !settled)
     return (
       <Screen title={title}>
         <Pending of={queries} heights={[240, 48, 120, 96]} />
       </Screen>
     );
 
-  // The preview follows the finger; prices and warnings wait for it to rest.
   const plan = planTransfer(draft, data);
-  const settled = planTransfer({ ...draft, widthIn: settledWidthIn }, data);
+  const preflight = { ...checked, findings: findingsToShow(checked.findings, settled) };
   const section = { draft, change, data, plan };
   return (
     <Screen
       title={title}
       pinned={
-        <BuilderPreview plan={plan} artwork={data.artwork} backdrop={backdrop} onBackdrop={setBackdrop} />
+        <BuilderPreview
+          plan={plan}
+          artwork={data.artwork}
+          findings={preflight.findings}
+          backdrop={backdrop}
+          onBackdrop={setBackdrop}
+        />
       }
       footer={<PriceBar shop={data.shop} shown={settled} plan={plan} onSaved={drop} />}
     >
       <ArtworkSection {...section} />
-      <PreflightNotices {...section} plan={settled} />
+      <PreflightNotices
+        {...section}
+        plan={settled}
+        preflight={preflight}
+        only={(finding) => !dependsOnSize(finding)}
+      />
       <FinishSection {...section} />
       <SizeSection {...section} />
+      <PreflightNotices {...section} plan={settled} preflight={preflight} only={dependsOnSize} />
       <QuantitySection {...section} plan={settled} />
     </Screen>
   );

@@ -20,8 +20,12 @@ function WidthControls({
   plan: { product, piece, problem },
 }: SectionProps): ReactElement {
   const setWidth = (widthIn: number): void => change({ widthIn: roundIn(widthIn) });
-  const presets =
-    product.goesOn === 'fabric' ? shop.placements.filter(({ widthIn }) => widthIn <= product.maxWidthIn) : [];
+  const presets = [
+    ...(artwork?.dpi
+      ? [{ id: 'own', name: 'As in the file:', widthIn: roundIn(artwork.widthPx / artwork.dpi) }]
+      : []),
+    ...(product.goesOn === 'fabric' ? shop.placements : []),
+  ].filter(({ widthIn }) => widthIn >= MIN_WIDTH_IN && widthIn <= product.maxWidthIn);
   return (
     <Box gap={4}>
       <Box row align="flex-start" gap={12}>

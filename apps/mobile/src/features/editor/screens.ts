@@ -1,0 +1,18 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../../data/navigation';
+
+declare module '../../data/navigation' {
+  interface Screens {
+    /** `widthIn` is the width it will print at, which sizes halftone dots and specks. */
+    Editor: { artworkId: string; widthIn?: string };
+  }
+}
+
+export const editorScreens: ScreenTable = {
+  Editor: {
+    path: 'artwork/:artworkId/edit',
+    title: 'Edit artwork',
+    needsSignIn: 'Sign in to edit your artwork.',
+    component: lazy(() => import('./EditorScreen')),
+  },
+};

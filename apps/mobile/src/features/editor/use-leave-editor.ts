@@ -1,0 +1,19 @@
+import type { Artwork } from '@printshop/contract';
+import { StackActions, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useNavigate } from '../../data/navigation';
+
+/** Returns the way out, which hands a version to the Builder. While `isGuarded`, going back calls `onBack` instead. */
+export function useLeaveEditor(isGuarded: boolean, onBack: () => void): (version: Artwork) => void {
+  const navigation = useNavigate();
+  const isLeaving = useRef(false);
+  usePreventRemove(isGuarded, ({ data }) =>
+    isLeaving.current ? navigation.dispatch(data.action) : onBack(),
+  );
+  return ({ id: artworkId }) => {
+    isLeaving.current = true;
+    if (navigation.getState().routes.at(-2)?.name === 'Builder')
+      navigation.dispatch(StackActions.popTo('Builder', { artworkId }, { merge: true }));
+    else navigation.goBack();
+  };
+}
