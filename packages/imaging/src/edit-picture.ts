@@ -6,7 +6,16 @@ import { replaceColor } from './edits/replace-color';
 import { drawVector, openDrawing } from './formats/draw-vector';
 import { openPicture } from './open-picture';
 import { PictureError } from './picture-error';
-import { type Bounds, openRaster, type Raster, type Size, scaleSize, toRaster, toRegion } from './raster';
+import {
+  type Bounds,
+  openRaster,
+  type Raster,
+  type Size,
+  scaleSize,
+  scaleToPixels,
+  toRaster,
+  toRegion,
+} from './raster';
 import type { PrintSource } from './render-piece';
 import { findInkBounds } from './survey/find-ink-bounds';
 import {
@@ -118,8 +127,9 @@ async function trimStreaming(path: string, size: Size, folder: string): Promise<
 
 async function readPixels({ path, vector }: PrintSource, size: Size): Promise<Raster> {
   if (!vector) return toRaster(openPicture(path));
-  const enlarged = scaleSize(size, Math.max(1, VECTOR_EDIT_PX / Math.max(size.width, size.height)));
-  return toRaster(await drawVector(await openDrawing(path, vector), vector.region, enlarged));
+  const wanted = Math.max(1, VECTOR_EDIT_PX / Math.max(size.width, size.height));
+  const drawn = scaleSize(size, Math.min(wanted, 0.99 * scaleToPixels(size, MAX_EDIT_PIXELS)));
+  return toRaster(await drawVector(await openDrawing(path, vector), vector.region, drawn));
 }
 
 /** Applies edits in order at full resolution, and writes the new version's files into `folder`. */
@@ -132,7 +142,9 @@ export async function editPicture(
   const size = { width: widthPx, height: heightPx };
   const onlyTrims = editOps.every(({ op }) => op === 'trim');
   if (onlyTrims && source.vector) return trimVector(source.path, source.vector, size, folder);
-  if (widthPx * heightPx > MAX_EDIT_PIXELS) {
+  // Vector art can be drawn smaller, as long as that leaves enough pixels across it.
+  const canShrink = source.vector && widthPx * scaleToPixels(size, MAX_EDIT_PIXELS) >= VECTOR_EDIT_PX;
+  if (widthPx * heightPx > MAX_EDIT_PIXELS && !canShrink) {
     if (onlyTrims) return trimStreaming(source.path, size, folder);
     throw new PictureError(
       'over_limit',

@@ -21,7 +21,7 @@ import {
 const MAX_UNSTREAMED_PIXELS = 64_000_000;
 const MAX_WIDTH_PX = 30_000;
 const MAX_HEIGHT_PX = 150_000;
-/** A drawing larger than this both ways fits no film at its own size. */
+/** A drawing past the pixel limit is reported at this size, since it can be printed at any. */
 const WIDEST_FILM_IN = 24;
 const PAGE_THUMB_PX = 240;
 
@@ -99,7 +99,8 @@ async function readRaster(path: string, format: Format, folder: string): Promise
 async function readVector(path: string, vector: VectorView, folder: string): Promise<UploadedPicture> {
   const drawing = await openDrawing(path, vector);
   const { widthIn, heightIn, pageCount } = drawing;
-  const scale = Math.min(1, WIDEST_FILM_IN / Math.min(widthIn, heightIn));
+  const fits = toPrintPx(widthIn) <= MAX_WIDTH_PX && toPrintPx(widthIn) * toPrintPx(heightIn) <= MAX_PIXELS;
+  const scale = fits ? 1 : Math.min(1, WIDEST_FILM_IN / Math.min(widthIn, heightIn));
   const size = scaleSize({ width: toPrintPx(widthIn * scale), height: toPrintPx(heightIn * scale) }, 1);
   checkSize(size, MAX_PIXELS, '');
   const facts = await drawing.inspect();

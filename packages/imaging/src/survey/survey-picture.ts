@@ -24,24 +24,19 @@ export interface Survey {
 }
 
 function findSoft(alpha: Uint8Array, { width, height }: Size): Bounds | undefined {
-  const isPartial = (at: number): boolean => alpha[at]! >= INK_ALPHA && alpha[at]! < SOLID_ALPHA;
+  function isAmidPartial(at: number): boolean {
+    for (let row = at - RIM_PX * width; row <= at + RIM_PX * width; row += width)
+      for (let near = row - RIM_PX; near <= row + RIM_PX; near++)
+        if (alpha[near]! < INK_ALPHA || alpha[near]! >= SOLID_ALPHA) return false;
+    return true;
+  }
   const bounds = { left: width, top: height, right: 0, bottom: 0 };
   let [inked, soft] = [0, 0];
   for (let y = RIM_PX; y < height - RIM_PX; y += 2)
     for (let x = RIM_PX; x < width - RIM_PX; x += 2) {
       const at = y * width + x;
       if (alpha[at]! >= INK_ALPHA) inked++;
-      const down = RIM_PX * width;
-      if (
-        !(
-          isPartial(at) &&
-          isPartial(at - RIM_PX) &&
-          isPartial(at + RIM_PX) &&
-          isPartial(at - down) &&
-          isPartial(at + down)
-        )
-      )
-        continue;
+      if (!isAmidPartial(at)) continue;
       soft++;
       bounds.left = Math.min(bounds.left, x);
       bounds.right = Math.max(bounds.right, x + 1);
@@ -73,16 +68,9 @@ function hasClearFilm({ data }: Raster): boolean {
 
 /** `small` is the same picture at preview size. */
 export function surveyPicture(picture: Raster, small: Raster): Survey {
-  if (!hasClearFilm(picture)) {
-    const kind = describeBackground(small);
-    return {
-      background: kind === 'solid' || kind === 'checkerboard' ? kind : null,
-      ink: null,
-      soft: null,
-      lines: [],
-      specks: [],
-    };
-  }
+  const kind = describeBackground(small);
+  const background = kind === 'solid' || kind === 'checkerboard' ? kind : null;
+  if (!hasClearFilm(picture)) return { background, ink: null, soft: null, lines: [], specks: [] };
   const alpha = alphaOf(picture);
   const [ink, soft] = [findInkBounds(picture), findSoft(alpha, picture)];
   const lines = worstByCell<Line>(
@@ -96,7 +84,7 @@ export function surveyPicture(picture: Raster, small: Raster): Survey {
     (report) => findSpecks(alpha, picture.width, report),
   );
   return {
-    background: null,
+    background,
     ink: ink ? toRegion(ink, picture) : null,
     soft: soft ? toRegion(soft, picture) : null,
     lines: lines.map((line) => ({

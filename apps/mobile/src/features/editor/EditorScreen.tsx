@@ -35,8 +35,8 @@ function Editor({ start, widthIn }: { start: Artwork; widthIn: number | undefine
     tool === 'color' && color.to ? { op: 'replace', ...color, to: color.to } : undefined;
   const hasUnsaved = Boolean(replacement) || steps.current !== steps.saved;
   const unlessUnsaved = (run: () => void): void => (hasUnsaved ? setAfterDiscard({ run }) : run());
-  const leave = useLeaveEditor(hasUnsaved || Boolean(steps.last), (): void =>
-    unlessUnsaved(() => leave(steps.saved)),
+  const leave = useLeaveEditor(hasUnsaved || Boolean(steps.last), (leaveWith) =>
+    unlessUnsaved(() => leaveWith(steps.saved)),
   );
 
   async function save(): Promise<void> {
