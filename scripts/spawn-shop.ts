@@ -20,9 +20,10 @@ export interface SpawnedShop {
 export async function spawnShop(
   env: Record<string, string> = {},
   args = ['demo', '--no-catalog'],
+  program = join(import.meta.dirname, '../dist/printshop.js'),
 ): Promise<SpawnedShop> {
   const dataDir = env.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'printshop-'));
-  const child = spawn(process.execPath, [join(import.meta.dirname, '../dist/printshop.js'), ...args], {
+  const child = spawn(process.execPath, [program, ...args], {
     cwd: tmpdir(),
     env: { PATH: process.env.PATH, PORT: '0', RATE_LIMITS: 'off', DEMO_PASSWORD, DATA_DIR: dataDir, ...env },
   });

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { findChromium } from './find-chromium';
 import { installProgram } from './find-program';
 import { findPostgres } from './start-postgres';
+import { findSeaweed, installSeaweed } from './start-s3';
 
 function run(command: string): void {
   console.log(`\n> ${command}`);
@@ -17,6 +18,8 @@ if (!findPostgres() && process.env.CI === 'true') {
   process.exit(1);
 }
 
+if (!findSeaweed()) installSeaweed();
+
 run('npm run --silent lint');
 run('npm run --silent types');
 run('tsx scripts/check-migrations.ts');
@@ -24,8 +27,13 @@ run('vitest run');
 run('playwright test');
 run('tsx scripts/test-phone.ts');
 run('tsx scripts/check-native.ts');
+run('tsx scripts/check-package.ts');
 
 if (!findPostgres())
   console.warn(
     '\nPostgreSQL could not be installed, so the suites named "on PostgreSQL" were left out. They show as skipped above.',
+  );
+if (!findSeaweed())
+  console.warn(
+    '\nSeaweedFS could not be installed with micromamba or conda, so the suite named "on S3" was left out.',
   );

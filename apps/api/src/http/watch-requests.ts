@@ -14,7 +14,7 @@ export function requestId({ headers }: IncomingMessage): string {
 }
 
 async function serveMetrics(server: FastifyInstance, { db, signer }: Shop, token: string): Promise<void> {
-  const { Registry, Histogram, Gauge, collectDefaultMetrics } = await import('prom-client');
+  const { Registry, Histogram, Gauge, collectDefaultMetrics } = (await import('prom-client')).default;
   const register = new Registry();
   collectDefaultMetrics({ register });
   const requests = new Histogram({
