@@ -71,7 +71,11 @@ export const gangSheetRoutes = defineRoutes({
     path: '/gang-sheets/designs',
     access: 'customer',
     summary: "Returns pictures with the outline of their ink. Those not in the caller's library are left out",
-    input: z.object({ artworkIds: z.array(id).max(MAX_SHEET_DESIGNS, TOO_MANY_DESIGNS) }),
+    input: z.object({
+      artworkIds: z.array(id).max(MAX_SHEET_DESIGNS, TOO_MANY_DESIGNS),
+      /** False answers sooner, with each picture's rectangle as its outline. */
+      traced: z.boolean().default(true),
+    }),
     reply: listOf(sheetDesign),
     reads: ['artwork'],
   },

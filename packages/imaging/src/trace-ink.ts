@@ -1,5 +1,5 @@
-import type { InkOutline } from '@printshop/core';
-import { rectangleOutline, traceOutline } from '@printshop/nesting';
+import { type InkOutline, WHOLE_PICTURE } from '@printshop/core';
+import { traceOutline } from '@printshop/nesting';
 import { openPicture } from './open-picture';
 
 /** Larger pictures are scaled down first. At this size a single inked pixel of any of them still shows. */
@@ -11,7 +11,7 @@ const CELLS_PER_IN = 60;
 /** One polygon round all of a picture's ink, so a design in several parts is cut out as one piece. */
 export async function traceInk(path: string): Promise<InkOutline> {
   const { hasAlpha, autoOrient } = await openPicture(path).metadata();
-  if (!hasAlpha) return rectangleOutline(1, 1).map(([x, y]) => [x, y]);
+  if (!hasAlpha) return WHOLE_PICTURE;
   const within = (pixels: number): [number, number] => {
     const scale = Math.min(1, Math.sqrt(pixels / (autoOrient.width * autoOrient.height)));
     return [Math.ceil(autoOrient.width * scale), Math.ceil(autoOrient.height * scale)];

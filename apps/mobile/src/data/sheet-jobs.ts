@@ -56,9 +56,9 @@ export interface Designs {
   query: Query<unknown>;
 }
 
-export function useDesigns(artworkIds: string[]): Designs {
+export function useDesigns(artworkIds: string[], { traced } = { traced: true }): Designs {
   const ids = [...new Set(artworkIds)].sort();
-  const query = useQuery('listSheetDesigns', ids.length > 0 ? { artworkIds: ids } : skipToken);
+  const query = useQuery('listSheetDesigns', ids.length > 0 ? { artworkIds: ids, traced } : skipToken);
   const items = query.data?.items;
   const byId = useMemo(() => new Map(items?.map((design) => [design.id, design])), [items]);
   return { byId, missingIds: query.currentData ? ids.filter((id) => !byId.has(id)) : [], query };

@@ -9,14 +9,29 @@ import { withScratch } from '../files';
 /** Leaves room in the pool for other customers. */
 const TRACED_AT_ONCE = 2;
 
-async function trace(shop: Shop, artworkId: string): Promise<InkOutline> {
-  const [row] = await shop.db.select().from(artworks).where(eq(artworks.id, artworkId));
-  const { currentKey } = found(row, 'artwork');
+/** Requests that overlap, as a job's two arrangements do, share one tracing. */
+const underWay = new Map<string, Promise<InkOutline>>();
+
+async function traceAndKeep(shop: Shop, artworkId: string): Promise<InkOutline> {
+  const [row] = await shop.db
+    .select({ currentKey: artworks.currentKey, kept: artworkOutlines.outline })
+    .from(artworks)
+    .leftJoin(artworkOutlines, eq(artworkOutlines.artworkId, artworks.id))
+    .where(eq(artworks.id, artworkId));
+  const { currentKey, kept } = found(row, 'artwork');
+  if (kept) return kept;
   const outline = await withScratch(shop, async (folder) =>
     shop.pool.run('traceInk', [await shop.files.localPath(currentKey, folder)]),
   );
   await shop.db.insert(artworkOutlines).values({ artworkId, outline }).onConflictDoNothing();
   return outline;
+}
+
+function trace(shop: Shop, artworkId: string): Promise<InkOutline> {
+  const tracing =
+    underWay.get(artworkId) ?? traceAndKeep(shop, artworkId).finally(() => underWay.delete(artworkId));
+  underWay.set(artworkId, tracing);
+  return tracing;
 }
 
 /** The outline of each version, traced when first asked for. It ignores ownership, and takes no transaction. */

@@ -14,8 +14,9 @@ import {
   SHEET_GAP_IN,
   type SizeIn,
   sizeAtWidth,
+  WHOLE_PICTURE,
 } from '@printshop/core';
-import { type Design, type Film, type Placement, rectangleOutline } from '@printshop/nesting';
+import { type Design, type Film, type Placement } from '@printshop/nesting';
 import { ApiError, found, invalidField } from '../../api-error';
 import type { Shop } from '../../shop';
 import { type ArtworkRow, readArtworks } from '../artwork';
@@ -80,14 +81,9 @@ export async function readDesigns(
       );
     return { id, name: artwork.name, artwork, ...size };
   });
-  const inkOf = isFinished ? undefined : await outlinesOf(shop, [...artworks.keys()]);
+  const inkOf = isFinished ? () => WHOLE_PICTURE : await outlinesOf(shop, [...artworks.keys()]);
   return new Map(
-    sized.map((design) => {
-      const outline = inkOf
-        ? outlineAt(inkOf(design.artwork.id), design)
-        : rectangleOutline(design.widthIn, design.heightIn);
-      return [design.id, { ...design, outline }];
-    }),
+    sized.map((design) => [design.id, { ...design, outline: outlineAt(inkOf(design.artwork.id), design) }]),
   );
 }
 

@@ -1,3 +1,4 @@
+import { WHOLE_PICTURE } from '@printshop/core';
 import { found } from '../../api-error';
 import { type Handler, handle, OK } from '../../http/handle';
 import { defineJob } from '../../jobs/define-job';
@@ -19,7 +20,7 @@ export const handlers: Handler[] = [
   arrangeHandler,
   handle('listSheetDesigns', async (shop, { userId, input }) => {
     const artworks = await readArtworks(shop.db, userId, input.artworkIds);
-    const outlineOf = await outlinesOf(shop, [...artworks.keys()]);
+    const outlineOf = input.traced ? await outlinesOf(shop, [...artworks.keys()]) : () => WHOLE_PICTURE;
     const items = [...artworks.values()].map((row) => ({
       ...toArtwork(shop.signer, row),
       outline: outlineOf(row.id),

@@ -16,9 +16,7 @@ export function ManyDesigns(): ReactElement {
         <ListRow
           label="Quick order"
           detail={
-            waiting > 0
-              ? `Continue with ${countOf(waiting, 'design')}`
-              : 'Many designs in one table, at the best price'
+            waiting > 0 ? `Continue with ${countOf(waiting, 'design')}` : 'One table, at the best price'
           }
           icon={Files}
           onPress={() => navigation.navigate('QuickOrder')}
@@ -27,7 +25,7 @@ export function ManyDesigns(): ReactElement {
       <Card grow={isWide} padY={4}>
         <ListRow
           label="Gang sheets"
-          detail="Build one, upload one, or order a saved one"
+          detail="Build, upload or reorder a sheet"
           icon={LayoutDashboard}
           onPress={() => navigation.navigate('Sheets')}
         />

@@ -47,7 +47,7 @@ export function DesignTable({ rows, product, table, fixAll }: Props): ReactEleme
               ? `Fixing, ${fixAll.left} to go`
               : `${countOf(fixable.length, 'design')} could print better`
           }
-          message="Fixes make new versions and can change a width. Your originals are kept, and you can order as it is."
+          message="Fixes keep your originals, and can change a width."
           action={{ label: 'Fix all', busy: fixAll.left > 0, onPress: () => fixAll.run(fixable) }}
         />
       )}

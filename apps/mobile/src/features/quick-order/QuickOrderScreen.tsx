@@ -33,7 +33,10 @@ interface Props {
 function QuickOrder({ product, sheets, typeChoice }: Props): ReactElement {
   const navigation = useNavigate();
   const table = useQuickRows();
-  const designs = useDesigns(table.rows.map((row) => row.artworkId));
+  const designs = useDesigns(
+    table.rows.map((row) => row.artworkId),
+    { traced: false },
+  );
   const rows = table.rows.map((row) => toTableRow(row, designs, product));
   const fixAll = useFixAll(product.finishId, table.edit);
   const uploadsLeft = useUploadsLeft();
@@ -65,7 +68,7 @@ function QuickOrder({ product, sheets, typeChoice }: Props): ReactElement {
     if (!chosen) return 'Finding the best price…';
     if (chosen.totalCents === undefined) return chosen.detail;
     const savedCents = (ways[0]?.totalCents ?? 0) - chosen.totalCents;
-    return savedCents > 0 ? `As a gang sheet, ${formatCents(savedCents)} less than singles` : chosen.name;
+    return savedCents > 0 ? `Gang sheet, saves ${formatCents(savedCents)}` : chosen.name;
   }
 
   const isEmpty = rows.length === 0 && uploadsLeft === 0;

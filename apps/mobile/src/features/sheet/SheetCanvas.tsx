@@ -129,7 +129,7 @@ export default function SheetCanvas(props: Props): ReactElement {
       <Box
         grow
         onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setView({ width: layout.width, height: layout.height - BAR_PT })
+          layout.height > BAR_PT && setView({ width: layout.width, height: layout.height - BAR_PT })
         }
       >
         {view && <Stage {...props} view={view} />}

@@ -2,10 +2,10 @@ import Film from 'lucide-react-native/icons/layout-dashboard';
 import ListIcon from 'lucide-react-native/icons/list';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { Component, type ReactElement, Suspense, useState } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { Component, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
 import { lazyWithSkia } from '../../platform/load-skia';
-import { Box, Divider, IconButton, Notice, Skeleton, Text, useIsWide } from '../../ui';
+import { Box, Divider, IconButton, Notice, Skeleton, TARGET, Text, useIsWide } from '../../ui';
 import { PieceActions } from './PieceActions';
 import { PieceMeasures } from './PieceMeasures';
 import type { SheetEditor } from './use-sheet-editor';
@@ -21,6 +21,19 @@ class OrElse extends Component<{ fallback: ReactElement; children: ReactElement 
   override render(): ReactElement {
     return this.state.hasFailed ? this.props.fallback : this.props.children;
   }
+}
+
+function useKeyboardShown(): boolean {
+  const [isShown, setShown] = useState(false);
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => setShown(true));
+    const hidden = Keyboard.addListener('keyboardDidHide', () => setShown(false));
+    return () => {
+      shown.remove();
+      hidden.remove();
+    };
+  }, []);
+  return isShown;
 }
 
 function PieceList({ editor, onMeasure }: { editor: SheetEditor; onMeasure: () => void }): ReactElement {
@@ -63,6 +76,8 @@ function PieceList({ editor, onMeasure }: { editor: SheetEditor; onMeasure: () =
 export function SheetPane({ editor }: { editor: SheetEditor }): ReactElement {
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
+  // On a phone the film makes way for the keyboard, or the field being typed in would be out of view.
+  const isTyping = useKeyboardShown();
   const [isListed, setListed] = useState(false);
   const [isMeasuring, setMeasuring] = useState(false);
   const { size, usedIn } = editor.page;
@@ -74,7 +89,7 @@ export function SheetPane({ editor }: { editor: SheetEditor }): ReactElement {
       radius={isWide ? 'card' : undefined}
       style={[
         { overflow: 'hidden' },
-        isWide ? { flex: 1 } : { height: Math.round(height * 0.52), flexShrink: 1 },
+        isWide ? { flex: 1 } : { height: isTyping ? TARGET + 2 : Math.round(height * 0.52) },
       ]}
     >
       <Box row fill="surface" padX={4}>
