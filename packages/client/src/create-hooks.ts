@@ -48,6 +48,8 @@ export type Action<Name extends RouteName> = (...rest: CallArguments<Name>) => P
 /** Stands between each query and its call, as a cache on the device does. */
 export type LoadQuery = (name: RouteName, input: unknown, fetch: () => Promise<unknown>) => Promise<unknown>;
 
+type AnyCall = (name: RouteName, input: unknown) => Promise<unknown>;
+
 const routeOf = (name: RouteName): Route => routes[name];
 const TOPICS = Object.values<Route>(routes).flatMap((route) => [
   ...(route.reads ?? []),
@@ -56,9 +58,8 @@ const TOPICS = Object.values<Route>(routes).flatMap((route) => [
 
 /** RTK Query over the route table: any route is a query or an action by its name alone. */
 export function createHooks(client: Client, load: LoadQuery = (_name, _input, fetch) => fetch()) {
-  const call = client.call as (name: RouteName, input: unknown) => Promise<unknown>;
   const run = (name: RouteName, input: unknown) =>
-    load(name, input, () => call(name, input)).then(
+    load(name, input, () => (client.call as AnyCall)(name, input)).then(
       (data) => ({ data }),
       (error: unknown) => ({ error: toFailure(error) }),
     );

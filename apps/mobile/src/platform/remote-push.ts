@@ -1,4 +1,5 @@
 import { TurboModuleRegistry } from 'react-native';
+import notifee from 'react-native-notify-kit';
 import type { LoadRemotePush, PushMessage } from './types';
 
 type Firebase = typeof import('@react-native-firebase/messaging');
@@ -15,6 +16,8 @@ export const loadRemotePush: LoadRemotePush = async () => {
   // Firebase is linked only into builds that have its settings file. See react-native.config.js.
   if (!TurboModuleRegistry.get('NativeRNFBTurboMessaging')) return undefined;
   const fcm = await import('@react-native-firebase/messaging');
+  // Otherwise the library for local notifications takes the taps on FCM's messages.
+  await notifee.setNotificationConfig({ ios: { handleRemoteNotifications: false } });
   const messaging = fcm.getMessaging();
   return {
     register: () => fcm.getToken(messaging),
