@@ -45,6 +45,18 @@ CREATE TABLE "carts" (
 	"version" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'running' NOT NULL,
+	"dry_run" boolean NOT NULL,
+	"files" jsonb NOT NULL,
+	"stage" text DEFAULT 'reading' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"report" jsonb NOT NULL,
+	"started_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"heard_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "catalog_state" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL

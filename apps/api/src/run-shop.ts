@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { acceptCommands } from './commands/accept-commands';
 import { handlers, workers } from './features/all';
 import { currentIndex } from './features/catalog';
 import { createServer } from './http/create-server';
@@ -23,12 +24,14 @@ export async function runShop(shop: Shop): Promise<RunningShop> {
     });
   config.PORT = (server.server.address() as AddressInfo).port;
   await shop.jobs.work(shop, workers);
+  const refuseCommands = await acceptCommands(shop);
   // Loads behind the start, which does not wait for it.
   const indexing = currentIndex(shop.db).catch((err) =>
     shop.log.error({ err }, 'The search index did not load'),
   );
   return {
     async stop() {
+      await refuseCommands();
       await indexing;
       await server.close();
       await shop.close();

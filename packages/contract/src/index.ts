@@ -3,6 +3,7 @@ export * from './addresses';
 export * from './artwork';
 export * from './cart';
 export * from './catalog';
+export * from './catalog-import';
 export * from './certificates';
 export * from './checkout';
 export * from './credit';

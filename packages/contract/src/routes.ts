@@ -5,6 +5,7 @@ import { arrangeRoutes } from './arrange';
 import { artworkRoutes } from './artwork';
 import { cartRoutes } from './cart';
 import { catalogRoutes } from './catalog';
+import { catalogImportRoutes } from './catalog-import';
 import { certificateRoutes } from './certificates';
 import { checkoutRoutes } from './checkout';
 import { creditRoutes } from './credit';
@@ -31,6 +32,7 @@ export const routes = {
   ...cartRoutes,
   ...catalogRoutes,
   ...certificateRoutes,
+  ...catalogImportRoutes,
   ...checkoutRoutes,
   ...creditRoutes,
   ...gangSheetRoutes,

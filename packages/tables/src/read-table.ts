@@ -16,8 +16,10 @@ export interface Table {
   keys: string[];
   /** Undefined for a workbook, whose rows leave out empty cells at their end. */
   separator: string | undefined;
-  /** The rows under the header, trimmed, less empty rows and repeats of the header. Stopping early closes the file. */
+  /** The rows under the header, trimmed, less empty rows and repeats of the header. */
   batches: AsyncGenerator<TableRow[]>;
+  /** Needed only when `batches` may never be read. */
+  close(): Promise<unknown>;
 }
 
 /** "Style Number", "style_number" and "STYLE NUMBER " are all `stylenumber`. */
@@ -56,7 +58,13 @@ async function findHeader(
     for (const [at, row] of rows.entries()) {
       if (row.number > MAX_TITLE_ROWS) break;
       const keys = row.cells.map(headerKey);
-      if (isHeader(keys)) return { keys, separator, batches: rowsUnder(row, rows.slice(at + 1), batches) };
+      if (isHeader(keys))
+        return {
+          keys,
+          separator,
+          batches: rowsUnder(row, rows.slice(at + 1), batches),
+          close: () => batches.return(undefined),
+        };
     }
     // Only a workbook may have the header further on, in another sheet.
     if (separator && (rows.at(-1)?.number ?? 0) > MAX_TITLE_ROWS) break;

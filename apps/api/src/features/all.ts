@@ -6,6 +6,7 @@ import * as artwork from './artwork/routes';
 import * as cancellation from './cancellation/routes';
 import * as cart from './cart/routes';
 import * as catalog from './catalog/routes';
+import * as catalogImport from './catalog-import/routes';
 import * as checkout from './checkout/routes';
 import * as credit from './credit/routes';
 import * as files from './files/routes';
@@ -32,6 +33,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   cancellation,
   cart,
   catalog,
+  catalogImport,
   checkout,
   credit,
   files,
