@@ -9,9 +9,12 @@ const MIN_COVER = 0.15;
 /** How much of a pixel an ink covers, trusting brightness over color, which JPEG smears. */
 function coverOf({ data, plate }: Scene, pixel: number, ink: Rgb): number {
   const at = pixel * 4;
-  const [r, g, b] = [ink[0] - plate[at]!, ink[1] - plate[at + 1]!, ink[2] - plate[at + 2]!];
-  const [p, q, s] = [data[at]! - plate[at]!, data[at + 1]! - plate[at + 1]!, data[at + 2]! - plate[at + 2]!];
-  const [full, seen] = [luma(r, g, b), luma(p, q, s)];
+  const r = ink[0] - plate[at]!;
+  const b = ink[2] - plate[at + 2]!;
+  const full = luma(r, ink[1] - plate[at + 1]!, b);
+  const p = data[at]! - plate[at]!;
+  const s = data[at + 2]! - plate[at + 2]!;
+  const seen = luma(p, data[at + 1]! - plate[at + 1]!, s);
   const both = full * seen + 0.04 * ((r - full) * (p - seen) + (b - full) * (s - seen));
   return clamp(both / Math.max(1, full ** 2 + 0.04 * ((r - full) ** 2 + (b - full) ** 2)), 0, 1);
 }
@@ -54,17 +57,19 @@ export function cutEdges(scene: Scene, kept: Uint8Array): Raster {
     out[pixel * 4 + 2] = ink[2] + 0.5;
     out[pixel * 4 + 3] = cover > 1 - MIN_COVER ? 255 : cover * 255;
   };
-  for (let i = 0; i < kept.length; i++) {
-    if (!kept[i]) continue;
-    const plain = plainInks[regions.labels[i]!];
-    if (depth[i]! < (plain ? cleanDepth + 2 * DEPTH_UNIT : cleanDepth)) {
+  const rim: number[] = [];
+  regions.forEachRun((label, start, end) => {
+    if (!kept[start]) return;
+    out.set(data.subarray(start * 4, end * 4), start * 4);
+    const plain = plainInks[label];
+    const recolorDepth = plain ? cleanDepth + 2 * DEPTH_UNIT : cleanDepth;
+    for (let i = start; i < end; i++) {
+      if (depth[i]! >= recolorDepth) continue;
       const ink = plain ?? nearbyInk(i);
       put(i, ink, depth[i]! > softDepth ? 1 : Math.max(plain ? 0.3 : 0.51, coverOf(scene, i, ink)));
-    } else {
-      for (let at = i * 4; at < i * 4 + 3; at++) out[at] = data[at]!;
-      out[i * 4 + 3] = 255;
+      if (depth[i] === DEPTH_UNIT) rim.push(i);
     }
-  }
+  });
 
   const fadeOutward = (pixel: number, from: number) => {
     if (out[pixel * 4 + 3]) return false;
@@ -74,8 +79,7 @@ export function cutEdges(scene: Scene, kept: Uint8Array): Raster {
     put(pixel, ink, cover);
     return true;
   };
-  const rim: number[] = [];
-  for (let i = 0; i < depth.length; i++) if (depth[i] === DEPTH_UNIT) rim.push(i);
+
   flood(rim, scene, fadeOutward, Math.round(blurPx * 0.6));
   return { data: out, width, height };
 }

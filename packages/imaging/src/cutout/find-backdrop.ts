@@ -1,25 +1,41 @@
 import type { Backdrop } from './backdrop';
 import { findCheckerboard } from './find-checkerboard';
 import { findSmoothBackdrop } from './find-smooth-backdrop';
-import { colorAt, colorGap, type Raster, shareOf, spread } from './raster';
+import { colorAt, colorGap, luma, type Raster, spread } from './raster';
+
+const EDGE = 70;
+const FLAT = 3;
 
 /**
- * How much of the subject is gently shaded, from 0 to 1. Drawn art is flat between sharp edges,
- * while nearly every part of a photograph differs a little from the part beside it.
+ * Drawn art is a few flat tones between sharp edges, while nearly every part of a photograph's subject
+ * differs a little from the part beside it.
  */
-function measureShading(image: Raster, backdrop: Backdrop): number {
+function looksPhotographed(image: Raster, backdrop: Backdrop): boolean {
   const reach = Math.max(2, Math.round(Math.max(image.width, image.height) / 250));
-  if (Math.min(image.width, image.height) <= 2 * reach) return 0;
-  const changes: number[] = [];
-  for (const y of spread(image.height - reach, 90)) {
-    for (const x of spread(image.width - reach, 90)) {
-      const color = colorAt(image, x, y);
-      if (colorGap(color, backdrop.color) < 70) continue;
-      const [beside, below] = [colorAt(image, x + reach, y), colorAt(image, x, y + reach)];
-      changes.push(Math.max(colorGap(color, beside), colorGap(color, below)));
+  if (Math.min(image.width, image.height) <= 4 * reach) return false;
+  const tones = new Uint16Array(64);
+  let [subject, inner, shaded] = [0, 0, 0];
+  for (const y of spread(image.height - 4 * reach, 90)) {
+    for (const x of spread(image.width - 4 * reach, 90)) {
+      const at = (across: number, down: number) =>
+        colorAt(image, x + (2 + across) * reach, y + (2 + down) * reach);
+      const around = (far: number) => [at(far, 0), at(-far, 0), at(0, far), at(0, -far)];
+      const color = at(0, 0);
+      if (colorGap(color, backdrop.color) < EDGE) continue;
+      subject++;
+      if (around(2).some((other) => colorGap(color, other) >= EDGE)) continue;
+      inner++;
+      tones[luma(...color) >> 2]!++;
+      if (around(1).some((other) => Math.abs(luma(...color) - luma(...other)) > FLAT)) shaded++;
     }
   }
-  return 1 - shareOf(changes, (change) => change <= 3) - shareOf(changes, (change) => change > 70);
+  const inMainTones = tones
+    .sort()
+    .slice(-6)
+    .reduce((sum, count) => sum + count);
+  return (
+    shaded > 0.17 * subject && (inMainTones < 0.8 * inner || (inner > 0.55 * subject && shaded > 0.3 * inner))
+  );
 }
 
 /** The backdrop of a piece of artwork, or nothing when the picture is a photograph. */
@@ -28,5 +44,5 @@ export function findBackdrop(image: Raster): Backdrop | undefined {
   if (!backdrop || backdrop.kind === 'checkerboard') return backdrop;
   // Whatever stands on a perfectly even color was put there by software, and color cuts it out best.
   if (backdrop.kind === 'solid' && backdrop.borderShare > 0.85) return backdrop;
-  return measureShading(image, backdrop) < 0.6 ? backdrop : undefined;
+  return looksPhotographed(image, backdrop) ? undefined : backdrop;
 }

@@ -3,18 +3,22 @@ import { DEPTH_UNIT, type Region, type Regions } from './regions';
 import type { Scene } from './separate-ink';
 
 const MAX_SAMPLES = 600;
+const MAX_HUE_SHIFT = 16;
 
 /** An even spread of the pixels of each wanted region. */
-export function samplePixels({ labels, list }: Regions, isWanted: (region: Region) => boolean): number[][] {
+export function samplePixels(
+  { list, forEachRun }: Regions,
+  isWanted: (region: Region) => boolean,
+): number[][] {
   const samples = list.map((): number[] => []);
-  const strides = Int32Array.from(list, ({ area }) => Math.ceil(area / MAX_SAMPLES) | 1);
-  const waits = Int32Array.from(list, (region) => (isWanted(region) ? 0 : labels.length));
-  for (let i = 0; i < labels.length; i++) {
-    const label = labels[i]!;
-    if (waits[label]!-- > 0) continue;
-    waits[label] = strides[label]! - 1;
-    samples[label]!.push(i);
-  }
+  const waits = new Int32Array(list.length);
+  forEachRun((label, start, end) => {
+    if (!isWanted(list[label]!)) return;
+    const stride = Math.ceil(list[label]!.area / MAX_SAMPLES) | 1;
+    let pixel = start + waits[label]!;
+    for (; pixel < end; pixel += stride) samples[label]!.push(pixel);
+    waits[label] = pixel - end;
+  });
   return samples;
 }
 
@@ -45,6 +49,18 @@ export function unmixThinInk({ data, plate, width, height }: Scene, middles: num
   return behind.map((value, c) => Math.min(255, Math.max(0, value + sum[c]! * strength))) as Rgb;
 }
 
+/** How far the pixels' hue is from any mix of an ink and the backdrop. A thin outline of another ink shifts it. */
+function hueShift({ data, plate }: Scene, pixels: number[], ink: Rgb): number {
+  if (pixels.length < 12) return 0;
+  const chromaOf = (color: Rgb) => color.map((value) => value - luma(...color)) as Rgb;
+  const behind = medianColor(pixels.map((pixel) => colorOf(plate, pixel)));
+  const seen = chromaOf(subtract(medianColor(pixels.map((pixel) => colorOf(data, pixel))), behind));
+  const full = chromaOf(subtract(ink, behind));
+  return Math.sqrt(
+    Math.max(0, dot(seen, seen) - Math.max(0, dot(seen, full)) ** 2 / Math.max(1, dot(full, full))),
+  );
+}
+
 /** The color of a region that is printed in a single flat ink, as most lettering is. */
 export function findPlainInk(scene: Scene, depth: Uint16Array, pixels: number[]): Rgb | undefined {
   if (pixels.length === 0) return undefined;
@@ -69,5 +85,8 @@ export function findPlainInk(scene: Scene, depth: Uint16Array, pixels: number[])
     const isInside = depth[pixel]! > (blurPx + 1) * DEPTH_UNIT;
     return Math.hypot(...miss) > 30 + 0.22 * Math.hypot(...full) || (isInside && cover < 0.7);
   };
-  return shareOf(pixels, isOtherInk) < 0.04 ? color : undefined;
+  const rim = pixels.filter((pixel) => depth[pixel]! <= (blurPx + 0.5) * DEPTH_UNIT);
+  return shareOf(pixels, isOtherInk) < 0.04 && hueShift(scene, rim, color) < MAX_HUE_SHIFT
+    ? color
+    : undefined;
 }

@@ -1,6 +1,6 @@
 import type { Backdrop } from './backdrop';
 import { type Hole, measureShapes, type Shape } from './measure-shapes';
-import { longSide, type Region } from './regions';
+import { fillRegions, longSide, type Region } from './regions';
 import type { Scene } from './separate-ink';
 
 /** A shape whose core is this share of its length is a body. The fattest letters stay under it. */
@@ -12,6 +12,7 @@ const heightOf = ({ top, bottom }: Region): number => bottom - top + 1;
 const widthOf = ({ left, right }: Region): number => right - left + 1;
 const areaOf = (holes: Hole[]): number => holes.reduce((sum, { area }) => sum + area, 0);
 const isBody = (shape: Shape): boolean => shape.corePx > BODY_CORE * longSide(shape);
+const isWiry = (shape: Shape): boolean => shape.corePx < 0.09 * longSide(shape);
 const hasPupil = (hole: Hole): boolean => hole.islandArea > Math.max(6, 0.01 * hole.area);
 
 /** A letter among others of its height, or a whole word run together. */
@@ -79,16 +80,18 @@ function couldBeInk(hole: Hole, backdrop: Backdrop): boolean {
 
 function chooseKept(shape: Shape, pieces: Region[], backdrop: Backdrop): Hole[] {
   const { holes } = shape;
+  if (isLettering(shape, pieces))
+    return holes.filter(
+      (hole) => !shape.isPlain && hasPupil(hole) && hole.area < shape.area / 2 && couldBeInk(hole, backdrop),
+    );
   if (shape.isPlain) {
-    const isFace = isOneColorFace(shape) && !isLettering(shape, pieces);
+    const isFace = isOneColorFace(shape);
     return holes.filter((hole) => {
       if (hole.radiusPx > 5 && hole.tint > backdrop.grain.tolerance + 6) return true;
       const isEye = hasPupil(hole) && holes.length <= 2 && hole.wallPx > 0.08 * longSide(shape);
       return couldBeInk(hole, backdrop) && (isEye || (isFace && !isLoneOpening(hole, shape)));
     });
   }
-  if (isLettering(shape, pieces))
-    return holes.filter((hole) => hasPupil(hole) && hole.area < shape.area / 2 && couldBeInk(hole, backdrop));
 
   const isPaleInk = (hole: Hole) =>
     hole.faintWallShare > 0.3 || hole.tint > backdrop.grain.tolerance * 0.7 + 40 / hole.radiusPx;
@@ -97,12 +100,13 @@ function chooseKept(shape: Shape, pieces: Region[], backdrop: Backdrop): Hole[] 
     (hole) => !isPaleInk(hole) && isBetweenSpokes(hole, shape) && !isOutlined(hole, shape),
   );
   // Between many spokes, even the smallest gaps are gaps.
-  const isLattice =
-    open.length >= 5 && shape.corePx < 0.09 * longSide(shape) && areaOf(open) > 0.6 * areaOf(holes);
+  const isLattice = open.length >= (isWiry(shape) ? 5 : 14) && areaOf(open) > 0.6 * areaOf(holes);
+  // A solid shape has two or three handles at most. More openings than that are spots.
+  const mayHaveLoops = isWiry(shape) || holes.filter(({ area }) => area > 0.008 * shape.area).length <= 4;
   return holes.filter((hole) => {
     if (isPaleInk(hole)) return true;
     if (!couldBeInk(hole, backdrop)) return hole.radiusPx < 2;
-    return !isLattice && !isLoop(hole, shape) && !isLoneOpening(hole, shape);
+    return !isLattice && !(mayHaveLoops && isLoop(hole, shape)) && !isLoneOpening(hole, shape);
   });
 }
 
@@ -119,5 +123,5 @@ export function keepInnerWhites(scene: Scene, backdrop: Backdrop, ink: Uint8Arra
     const kept = isKept[shape.parent] ? shape.holes : chooseKept(shape, pieces, backdrop);
     for (const { label } of kept) isKept[label] = 1;
   }
-  if (isKept.includes(1)) for (let i = 0; i < ink.length; i++) ink[i]! |= isKept[regions.labels[i]!]!;
+  fillRegions(ink, regions, 1, (label) => isKept[label]);
 }

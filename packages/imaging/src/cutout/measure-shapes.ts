@@ -1,7 +1,15 @@
 import { contrastOf } from './backdrop';
 import { findPlainInk, samplePixels } from './find-plain-inks';
 import { colorOf, medianColor, quantile, type Rgb, shareOf, subtract } from './raster';
-import { DEPTH_UNIT, findRegions, findShore, highestNeighbor, measureDepth, type Region } from './regions';
+import {
+  DEPTH_UNIT,
+  fillRegions,
+  findRegions,
+  findShore,
+  highestNeighbor,
+  measureDepth,
+  type Region,
+} from './regions';
 import type { Scene } from './separate-ink';
 
 const MAX_SHORE_SAMPLES = 120;
@@ -45,19 +53,18 @@ export interface Shape extends Region {
 export function measureShapes(scene: Scene, ink: Uint8Array) {
   const { data, plate, contrast, width } = scene;
   const regions = findRegions(ink, scene);
-  const { labels, list } = regions;
+  const { list } = regions;
   const isHole = list.map(({ value, parent }) => value === 0 && parent >= 0);
   const shapes = new Map<number, Shape>();
   if (!isHole.includes(true)) return { regions, shapes: [] };
 
   const depth = measureDepth(ink, scene);
-  const isEnclosed = Uint8Array.from(isHole, Number);
   const filled = ink.slice();
-  for (let i = 0; i < filled.length; i++) filled[i]! |= isEnclosed[labels[i]!]!;
+  fillRegions(filled, regions, 1, (label) => isHole[label]);
   const inset = measureDepth(filled, scene);
   const samples = samplePixels(regions, ({ value, parent }) => value === 1 || parent >= 0);
   const shores = list.map((): number[] => []);
-  for (const pixel of findShore(ink, scene)) if (isHole[labels[pixel]!]) shores[labels[pixel]!]!.push(pixel);
+  for (const pixel of findShore(ink, scene)) if (filled[pixel]) shores[regions.labelAt(pixel)]!.push(pixel);
   const islandAreas = new Float64Array(list.length);
   for (const { parent, area } of list) if (parent >= 0) islandAreas[parent]! += area;
 

@@ -14,13 +14,20 @@ export interface Region {
 }
 
 export interface Regions {
-  /** Each pixel's index in `list`. A region comes after the one around it. */
-  labels: Int32Array;
+  /** A region comes after the one around it. Its index here is its label. */
   list: Region[];
+  labelAt(pixel: number): number;
+  /** Visits each stretch of a row that lies in one region, from pixel `start` up to `end`. */
+  forEachRun(visit: (label: number, start: number, end: number) => void): void;
 }
+
+/** Masks are mostly long runs, which are passed over four pixels at a time. */
+const wordsOf = (mask: Uint8Array): DataView => new DataView(mask.buffer, mask.byteOffset, mask.length);
+const ONES = 0x01010101;
 
 /** Splits a mask into connected areas. Ones join at corners and zeros do not, so areas nest as a tree. */
 export function findRegions(mask: Uint8Array, { width, height }: Size): Regions {
+  const words = wordsOf(mask);
   const starts: number[] = [];
   const links: number[] = [];
   const rootOf = (run: number): number => {
@@ -33,6 +40,7 @@ export function findRegions(mask: Uint8Array, { width, height }: Size): Regions 
     const [rowStart, rowEnd, firstRun] = [y * width, (y + 1) * width, starts.length];
     for (let start = rowStart, end = start; start < rowEnd; start = end) {
       const value = mask[start]!;
+      while (end + 4 <= rowEnd && words.getUint32(end) === value * ONES) end += 4;
       while (end < rowEnd && mask[end] === value) end++;
       const run = starts.length;
       starts.push(start);
@@ -47,18 +55,27 @@ export function findRegions(mask: Uint8Array, { width, height }: Size): Regions 
     above = firstRun;
   }
 
-  const labels = new Int32Array(mask.length);
+  const labels = new Int32Array(starts.length);
+  const labelAt = (pixel: number): number => {
+    let [low, high] = [0, starts.length - 1];
+    while (low < high) {
+      const middle = (low + high + 1) >> 1;
+      if (starts[middle]! <= pixel) low = middle;
+      else high = middle - 1;
+    }
+    return labels[low]!;
+  };
   const list: Region[] = [];
   for (let run = 0; run < starts.length; run++) {
     const [start, end, root] = [starts[run]!, starts[run + 1] ?? mask.length, rootOf(run)];
     const [left, y] = [start % width, Math.floor(start / width)];
     const right = left + end - start - 1;
     if (root === run) {
-      const parent = labels[start - width] ?? -1;
+      const parent = y > 0 ? labelAt(start - width) : -1;
       list.push({ value: mask[start]!, area: 0, left, top: y, right, bottom: y, parent });
     }
-    const label = root === run ? list.length - 1 : labels[starts[root]!]!;
-    labels.fill(label, start, end);
+    const label = root === run ? list.length - 1 : labels[root]!;
+    labels[run] = label;
     const region = list[label]!;
     region.area += end - start;
     region.left = Math.min(region.left, left);
@@ -66,7 +83,22 @@ export function findRegions(mask: Uint8Array, { width, height }: Size): Regions 
     region.bottom = y;
     if (left === 0 || y === 0 || right === width - 1 || y === height - 1) region.parent = -1;
   }
-  return { labels, list };
+  return {
+    list,
+    labelAt,
+    forEachRun: (visit) =>
+      labels.forEach((label, run) => visit(label, starts[run]!, starts[run + 1] ?? mask.length)),
+  };
+}
+
+/** Sets the chosen regions of a mask to `value`. */
+export function fillRegions(
+  mask: Uint8Array,
+  regions: Regions,
+  value: number,
+  isChosen: (label: number) => unknown,
+): void {
+  regions.forEachRun((label, start, end) => isChosen(label) && mask.fill(value, start, end));
 }
 
 export const longSide = (region: Region): number =>
@@ -75,35 +107,39 @@ export const longSide = (region: Region): number =>
 /** Depths are counted in thirds of a pixel, so that a diagonal step is a whole 4. */
 export const DEPTH_UNIT = 3;
 
+const FAR = 60_000;
+
+/** Lowers the depths along one row from the pixels already passed. `way` is 1 going forward and -1 going back. */
+function sweepRow(
+  depth: Uint16Array,
+  mask: DataView,
+  start: number,
+  width: number,
+  way: number,
+  back: number,
+): void {
+  for (let n = 0, i = start, last = FAR; n < width; n++, i += way) {
+    if (mask.getUint8(i) === 0) {
+      last = 0;
+      for (; n + 4 < width && mask.getInt32(way > 0 ? i + 1 : i - 4) === 0; n += 4) i += 4 * way;
+      continue;
+    }
+    last = Math.min(last + 3, way > 0 ? FAR : depth[i]!);
+    if (back !== 0) {
+      last = Math.min(last, depth[i - back]! + 3);
+      if (n > 0) last = Math.min(last, depth[i - back - way]! + 4);
+      if (n < width - 1) last = Math.min(last, depth[i - back + way]! + 4);
+    }
+    depth[i] = last;
+  }
+}
+
 /** Each pixel's distance from the nearest zero of the mask. The picture's border is not an edge. */
 export function measureDepth(mask: Uint8Array, { width, height }: Size): Uint16Array {
-  const FAR = 60_000;
-  const depth = new Uint16Array(mask.length);
-  for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++) {
-      if (!mask[i]) continue;
-      let best = x > 0 ? Math.min(FAR, depth[i - 1]! + 3) : FAR;
-      if (y > 0) {
-        best = Math.min(best, depth[i - width]! + 3);
-        if (x > 0) best = Math.min(best, depth[i - width - 1]! + 4);
-        if (x < width - 1) best = Math.min(best, depth[i - width + 1]! + 4);
-      }
-      depth[i] = best;
-    }
-  }
-  for (let y = height - 1, i = mask.length - 1; y >= 0; y--) {
-    for (let x = width - 1; x >= 0; x--, i--) {
-      let best = depth[i]!;
-      if (best <= 3) continue;
-      if (x < width - 1) best = Math.min(best, depth[i + 1]! + 3);
-      if (y < height - 1) {
-        best = Math.min(best, depth[i + width]! + 3);
-        if (x > 0) best = Math.min(best, depth[i + width - 1]! + 4);
-        if (x < width - 1) best = Math.min(best, depth[i + width + 1]! + 4);
-      }
-      depth[i] = best;
-    }
-  }
+  const [depth, words] = [new Uint16Array(mask.length), wordsOf(mask)];
+  for (let row = 0; row < height; row++) sweepRow(depth, words, row * width, width, 1, row && width);
+  for (let row = 0; row < height; row++)
+    sweepRow(depth, words, (height - row) * width - 1, width, -1, row && -width);
   return depth;
 }
 
@@ -147,10 +183,18 @@ export function flood(
 
 /** The zeros of a mask that lie beside, above or below a one. */
 export function findShore(mask: Uint8Array, { width, height }: Size): number[] {
+  const words = wordsOf(mask);
   const shore: number[] = [];
   for (let y = 0, i = 0; y < height; y++) {
     const [up, down] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
     for (let x = 0; x < width; x++, i++) {
+      while (x > 0 && x + 5 < width) {
+        const word = words.getUint32(i);
+        const around = words.getUint32(i - up) | words.getUint32(i + down) | mask[i - 1]! | mask[i + 4]!;
+        if (word !== ONES && (word | around) !== 0) break;
+        x += 4;
+        i += 4;
+      }
       if (mask[i]) continue;
       if (mask[i - up] || mask[i + down] || (x > 0 && mask[i - 1]) || (x < width - 1 && mask[i + 1]))
         shore.push(i);

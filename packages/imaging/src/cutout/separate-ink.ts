@@ -1,6 +1,6 @@
 import { contrastOf, type Grain } from './backdrop';
 import { clamp, quantile, type Raster } from './raster';
-import { findRegions, findShore, flood, highestNeighbor } from './regions';
+import { fillRegions, findRegions, findShore, flood, highestNeighbor } from './regions';
 
 /** JPEG ripples stay within a block of 8 px, at up to this share of the edge that causes them. */
 const BLOCK_SHIFT = 3;
@@ -48,11 +48,25 @@ function measureBlur(contrast: Uint8Array, { width, height }: Raster, floor: num
 export function compareWithPlate(image: Raster, plate: Uint8Array, grain: Grain): Scene {
   const { data, width, height } = image;
   const contrast = new Uint8Array(width * height);
-  for (let i = 0, at = 0; i < contrast.length; i++, at += 4) {
-    const r = data[at]! - plate[at]!;
-    const g = data[at + 1]! - plate[at + 1]!;
-    const b = data[at + 2]! - plate[at + 2]!;
-    if (r | g | b) contrast[i] = Math.min(255, contrastOf(r, g, b, grain));
+  const [pixels, bare] = [new DataView(data.buffer, data.byteOffset), new DataView(plate.buffer)];
+  // Flat color repeats from one pixel to the next, and so does its contrast.
+  for (let i = 0, last = 0, lastBare = 0, value = 0; i < contrast.length; i++) {
+    const at = i * 4;
+    if (pixels.getInt32(at, true) !== last || bare.getInt32(at, true) !== lastBare) {
+      last = pixels.getInt32(at, true);
+      lastBare = bare.getInt32(at, true);
+      value =
+        Math.min(
+          255,
+          contrastOf(
+            data[at]! - plate[at]!,
+            data[at + 1]! - plate[at + 1]!,
+            data[at + 2]! - plate[at + 2]!,
+            grain,
+          ),
+        ) | 0;
+    }
+    if (value) contrast[i] = value;
   }
   const blurPx = measureBlur(contrast, image, grain.tolerance + 14);
   return { data, width, height, plate, grain, contrast, blurPx };
@@ -108,13 +122,14 @@ export function separateInk(scene: Scene): Uint8Array {
   trimSoftEdges(scene, ink);
 
   // A faint fleck is grain or a ripple, unless it is part of something stronger or larger.
-  const { labels, list } = findRegions(ink, scene);
+  const regions = findRegions(ink, scene);
   const minFaintArea = Math.max(150, contrast.length / 5000);
-  const isReal = Uint8Array.from(list, ({ area }) => Number(area > minFaintArea));
-  for (let y = 0, i = 0; y < height; y++)
-    for (let x = 0; x < width; x++, i++)
-      if (ink[i] && contrast[i]! > 2 * tolerance + 6 && contrast[i]! > STRAY_RIPPLE * peakAt(x, y))
-        isReal[labels[i]!] = 1;
-  for (let i = 0; i < ink.length; i++) if (ink[i] && !isReal[labels[i]!]) ink[i] = 0;
+  const isReal = regions.list.map(({ value, area }) => value === 0 || area > minFaintArea);
+  regions.forEachRun((label, start, end) => {
+    for (let i = start; i < end && !isReal[label]; i++)
+      isReal[label] =
+        contrast[i]! > Math.max(2 * tolerance + 6, STRAY_RIPPLE * peakAt(i % width, Math.floor(i / width)));
+  });
+  fillRegions(ink, regions, 0, (label) => !isReal[label]);
   return ink;
 }

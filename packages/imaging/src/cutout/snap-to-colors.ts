@@ -14,12 +14,12 @@ const [UNSURE, SUBJECT, BACKGROUND] = [0, 1, 2];
 
 /** Drops pieces of the subject, and fills holes in it, that are too small for the model to have meant. */
 function tidy(mask: Uint8Array, size: Size, minPiece: number, minHole: number): void {
-  const { labels, list } = findRegions(mask, size);
+  const { list, forEachRun } = findRegions(mask, size);
   const largest = list.reduce((most, { value, area }) => Math.max(most, value * area), 0);
   const flips = list.map(({ value, area, parent }) =>
     value ? area < minPiece * largest : parent >= 0 && area < minHole * largest,
   );
-  for (let i = 0; i < mask.length; i++) if (flips[labels[i]!]) mask[i]! ^= 1;
+  forEachRun((label, start, end) => flips[label] && mask.fill(1 - list[label]!.value, start, end));
 }
 
 function sortPixels(prior: Float32Array, size: Size): Uint8Array {
