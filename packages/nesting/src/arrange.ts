@@ -1,9 +1,10 @@
 import { createBudget } from './budget';
 import { chooseSheets } from './choose-sheets';
 import { NestingError } from './nesting-error';
-import { packStraight } from './pack-straight';
+import { createStraightPacker } from './pack-straight';
 import { boundsOf } from './polygon';
 import { toPlacements, toProblem } from './problem';
+import { createTightPacker } from './tight/pack-tight';
 import type { Arrangement, ArrangeOptions, Item, Job } from './types';
 
 const DEFAULT_TIME_LIMIT_MS = 1500;
@@ -34,7 +35,7 @@ export function arrange(job: Job, options: ArrangeOptions = {}): Arrangement {
   if (misfit) throw doesNotFit(misfit, job, maxLengthIn);
 
   const counts = items.map((item) => item.quantity);
-  const pack = packStraight;
+  const pack = job.cut === 'tight' ? createTightPacker(problem, counts, budget.leftMs()) : createStraightPacker(problem);
   if (sizes.length > 0) {
     const sheets = chooseSheets(problem, counts, sizes, pack, budget);
     return {
@@ -44,7 +45,7 @@ export function arrange(job: Job, options: ArrangeOptions = {}): Arrangement {
       })),
     };
   }
-  const { length, spots } = pack(problem, counts, Infinity, budget);
+  const { length, spots } = pack(counts, Infinity, budget);
   const lengthIn = Math.ceil((length + 2 * problem.inset) * 1e4 - 0.25) / 1e4;
   return { sheets: [{ lengthIn, placements: toPlacements(problem, spots) }] };
 }

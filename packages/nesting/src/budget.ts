@@ -8,5 +8,5 @@ export interface Budget {
 export function createBudget(limitMs: number, nowMs: () => number = Date.now): Budget {
   const endMs = nowMs() + limitMs;
   const leftMs = (): number => endMs - nowMs();
-  return { leftMs, share: (fraction) => createBudget(leftMs() * fraction, nowMs) };
+  return { leftMs, share: (fraction) => createBudget(Math.max(0, leftMs()) * fraction, nowMs) };
 }

@@ -62,12 +62,12 @@ export function chooseSheets(
   const cannotBeBeaten = (sheets?: PackedSheet[]): sheets is PackedSheet[] =>
     sheets !== undefined && !isCheaper(leastPlan, sizesOf(sheets));
 
-  let strip = pack(problem, counts, Infinity, budget.share(0.05));
+  let strip = pack(counts, Infinity, budget.share(0.05));
   let best = onOneSheet(strip);
   if (cannotBeBeaten(best)) return best;
   if (holding(leastLength).length > 0) {
     const isSetLikely = planSizes(usable, roomOf, strip.length).length > 1;
-    const better = pack(problem, counts, Infinity, budget.share(isSetLikely ? 0.3 : 0.8));
+    const better = pack(counts, Infinity, budget.share(isSetLikely ? 0.3 : 0.8));
     if (better.length < strip.length) strip = better;
     best = onOneSheet(strip);
   }
@@ -87,7 +87,7 @@ export function chooseSheets(
     const length = totalArea(problem, left) * lengthPerArea;
     const plan = planSizes(usable, roomOf, length);
     if (filled.length > 0 && plan.length <= 2) {
-      const rest = onOneSheet(pack(problem, left, Infinity, budget.share(plan.length === 1 ? 0.7 : 0.2)));
+      const rest = onOneSheet(pack(left, Infinity, budget.share(plan.length === 1 ? 0.7 : 0.2)));
       consider(rest);
       if (rest && !isCheaper(plan, sizesOf(rest))) return best!;
     }
@@ -95,7 +95,7 @@ export function chooseSheets(
       left[i]! > 0 ? Math.min(...part.squareTurns.map((turn) => turn.height)) : 0,
     );
     const room = Math.max(roomOf(plan[0]!), Math.min(...holding(Math.max(...heights)).map(roomOf)));
-    const packing = pack(problem, left, room, budget.share(Math.min(0.7, room / length)));
+    const packing = pack(left, room, budget.share(Math.min(0.7, room / length)));
     filled.push(...onOneSheet({ ...packing, length: Math.min(room, packing.length) })!);
     left = countsAfter(left, packing.spots);
   }

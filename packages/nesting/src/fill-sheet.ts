@@ -1,7 +1,8 @@
 import { NestingError } from './nesting-error';
 import { createStock, fillBox } from './pack-straight';
 import type { Box } from './polygon';
-import { grownBox, type Problem, type Spot, toPlacements, toProblem } from './problem';
+import { areaOf, grownBox, type Problem, type Spot, toPlacements, toProblem } from './problem';
+import { fillHoles } from './tight/fill-holes';
 import type { ArrangeOptions, Cut, Film, Item, Placement } from './types';
 
 export interface FillJob extends Film {
@@ -66,5 +67,7 @@ export function fillSheet(job: FillJob, options: ArrangeOptions = {}): Placement
     return { part, x: xIn - problem.inset, y: yIn - problem.inset, rotationDeg };
   });
   const counts = job.items.map((item) => item.quantity);
-  return toPlacements(problem, fillStraight(problem, fixed, counts));
+  const straight = fillStraight(problem, fixed, counts);
+  const tight = job.cut === 'tight' ? fillHoles(problem, fixed, counts, problem.maxLength) : [];
+  return toPlacements(problem, areaOf(problem, tight) > areaOf(problem, straight) ? tight : straight);
 }

@@ -15,7 +15,7 @@ export interface Stock {
   noise: number;
 }
 
-const boxArea = ({ squareTurns }: Problem['parts'][number]): number =>
+export const boxArea = ({ squareTurns }: Problem['parts'][number]): number =>
   Math.min(...squareTurns.map((turn) => turn.width * turn.height));
 
 export const createStock = ({ parts }: Problem, counts: readonly number[]): Stock => ({
@@ -104,7 +104,7 @@ function lengthOf({ parts }: Problem, spots: Spot[]): number {
  * Guillotine packing of bounding boxes, a band at a time. After each pass a part is valued at the
  * film that its bands took, so the next pass places awkward parts while there is still a choice.
  */
-export const packStraight: Packer = (problem, counts, maxLength, budget) => {
+export const createStraightPacker = (problem: Problem): Packer => (counts, maxLength, budget) => {
   const areas = problem.parts.map(boxArea);
   const random = createRandom();
   let values = areas;

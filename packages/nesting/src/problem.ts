@@ -136,8 +136,15 @@ export const toPlacements = ({ parts, inset }: Problem, spots: readonly Spot[]):
     rotationDeg,
   }));
 
+/** How far along the strip a piece reaches. */
+export const endOf = ({ parts, gap }: Problem, { part, y, rotationDeg }: Spot): number =>
+  y + grownBox(parts[part]!.hull, rotationDeg, gap).bottom;
+
 export const totalArea = ({ parts }: Problem, counts: readonly number[]): number =>
   parts.reduce((sum, part, i) => sum + part.area * counts[i]!, 0);
+
+export const areaOf = ({ parts }: Problem, spots: readonly Spot[]): number =>
+  spots.reduce((sum, { part }) => sum + parts[part]!.area, 0);
 
 export function countsAfter(counts: readonly number[], spots: readonly Spot[]): number[] {
   const left = [...counts];
@@ -147,7 +154,6 @@ export function countsAfter(counts: readonly number[], spots: readonly Spot[]): 
 
 /** Packs `counts[i]` copies of each part. Under a finite `maxLength` it leaves out what does not fit. */
 export type Packer = (
-  problem: Problem,
   counts: readonly number[],
   maxLength: number,
   budget: Budget,

@@ -1,0 +1,77 @@
+import type { Budget } from '../budget';
+import { checkLayout } from '../check-layout';
+import { TOLERANCE_IN } from '../placed-shape';
+import { endOf, type Packing, type Problem, type Spot, toPlacements } from '../problem';
+import { DistanceField } from './distance-field';
+import { Body, Springs } from './springs';
+
+const SKINS_ACROSS = 150;
+/** In skins. The first is hard enough for pieces to sink into their gaps and slip past each other. */
+const PRESSURES = [4, 1, 1 / 4, 1 / 16];
+/** With less time than this, pressing could not be eased off again. */
+const LEAST_MS_PER_PIECE = 0.1;
+/** In skins. The springs keep this much more than the gap, so that a spring barely pressed is still legal. */
+const SAFETY = 1 / 40;
+/** Takes back most of the checker's tolerance, so that a compacted layout keeps the whole gap. */
+const CHECK_MARGIN_IN = 0.9 * TOLERANCE_IN;
+
+function toBody(field: DistanceField, canTurn: boolean, { part, x, y, rotationDeg }: Spot): Body {
+  const body = new Body(part, field, canTurn);
+  body.moveTo(0, 0, (rotationDeg * Math.PI) / 180);
+  const { cos, sin, angle } = body;
+  body.moveTo(x + field.centerX * cos - field.centerY * sin, y + field.centerX * sin + field.centerY * cos, angle);
+  return body;
+}
+
+const toSpot = ({ part, x, y, angle, cos, sin, field }: Body): Spot => ({
+  part,
+  x: x - field.centerX * cos + field.centerY * sin,
+  y: y - field.centerX * sin - field.centerY * cos,
+  rotationDeg: (((Math.round((angle * 180e8) / Math.PI) / 1e8) % 360) + 360) % 360,
+});
+
+function isLegal(problem: Problem, { spots, length }: Packing): boolean {
+  const { width, inset, gap, parts } = problem;
+  const film = { sheetWidthIn: width + 2 * inset, gapIn: gap + CHECK_MARGIN_IN, marginIn: inset + gap / 2 + CHECK_MARGIN_IN };
+  const layout = { lengthIn: length + 2 * inset + CHECK_MARGIN_IN, placements: toPlacements(problem, spots) };
+  return !checkLayout({ ...film, items: parts }, layout);
+}
+
+/**
+ * Shortens a layout by pressing on its end while the pieces slide and turn freely, then easing off until
+ * every gap is whole again. It returns the layout that it was given unless an exact check passes the new one.
+ */
+export function createCompactor(problem: Problem): (packing: Packing, budget: Budget) => Packing {
+  const skin = problem.width / SKINS_ACROSS;
+  const safety = skin * SAFETY;
+  const fields = new Map<number, DistanceField>();
+
+  return (packing, budget) => {
+    if (budget.leftMs() < LEAST_MS_PER_PIECE * packing.spots.length || packing.spots.length === 0) return packing;
+    const bodies = packing.spots.map((spot) => {
+      const { outline, rotationsDeg } = problem.parts[spot.part]!;
+      const field = fields.get(spot.part) ?? new DistanceField(outline, problem.gap + 8 * skin);
+      fields.set(spot.part, field);
+      return toBody(field, !rotationsDeg, spot);
+    });
+    const springs = new Springs(bodies, problem.width, packing.length, problem.gap, skin, safety);
+
+    function settle(pressure: number, iterations: number, time?: Budget): void {
+      let before = Infinity;
+      springs.relax(pressure, (energy, iteration) => {
+        if (iteration % 10 !== 0) return false;
+        const gain = before - energy;
+        before = energy;
+        const isLate = iteration > 0 && time !== undefined && time.leftMs() <= 0;
+        return isLate || iteration >= iterations || gain < pressure * springs.length * 1e-4;
+      });
+    }
+
+    for (const pressure of PRESSURES) settle(pressure * skin, 150, budget.share(0.4));
+    for (let pressure = safety; springs.deepest >= safety * 0.9 && pressure > safety / 100; pressure /= 3)
+      settle(pressure, budget.leftMs() > 0 ? 100 : 30);
+    const spots = bodies.map(toSpot);
+    const length = Math.max(...spots.map((spot) => endOf(problem, spot)));
+    return length < packing.length && isLegal(problem, { spots, length }) ? { spots, length } : packing;
+  };
+}

@@ -1,0 +1,39 @@
+import { boxArea, createStraightPacker } from '../pack-straight';
+import { areaOf, countsAfter, endOf, type Packer, type Packing, type Problem, totalArea } from '../problem';
+import { createCompactor } from './compact';
+import { fillHoles } from './fill-holes';
+import { createStacker } from './stack-pieces';
+
+/** About what compacting wins back from the grid. */
+const OVERFILL = 1.04;
+const COMPACTING_MS_PER_PIECE = 1.2;
+
+/** Nests outlines. Bounding boxes are packed too, since no grid is as exact with rectangles. */
+export function createTightPacker(problem: Problem, allCounts: readonly number[], timeLimitMs: number): Packer {
+  const packBoxes = createStraightPacker(problem);
+  const stack = createStacker(problem, allCounts, timeLimitMs);
+  const compact = createCompactor(problem);
+  const bestOf = (...packings: Packing[]): Packing =>
+    packings.reduce((best, packing) => {
+      const gain = areaOf(problem, packing.spots) - areaOf(problem, best.spots);
+      return gain > 1e-6 || (gain > -1e-6 && packing.length < best.length - 1e-3) ? packing : best;
+    });
+
+  return (counts, maxLength, budget) => {
+    const boxesArea = problem.parts.reduce((sum, part, i) => sum + boxArea(part) * counts[i]!, 0);
+    const isBoxy = totalArea(problem, counts) > 0.9 * boxesArea;
+    const boxes = packBoxes(counts, maxLength, budget.share(isBoxy ? 0.3 : 0.02));
+    if (maxLength === Infinity) {
+      const compactingMs = COMPACTING_MS_PER_PIECE * counts.reduce((sum, count) => sum + count, 0);
+      const share = Math.max(0.4, 0.95 - compactingMs / Math.max(1, budget.leftMs()));
+      return bestOf(boxes, compact(stack(counts, Infinity, budget.share(share)), budget));
+    }
+
+    const plain = bestOf(boxes, stack(counts, maxLength, budget.share(0.35)));
+    if (budget.leftMs() <= 0) return plain;
+    const pressed = compact(stack(counts, maxLength * OVERFILL, budget.share(0.5)), budget.share(0.7));
+    const kept = pressed.spots.filter((spot) => endOf(problem, spot) <= maxLength);
+    const spots = [...kept, ...fillHoles(problem, kept, countsAfter(counts, kept), maxLength)];
+    return bestOf(plain, { spots, length: Math.max(0, ...spots.map((spot) => endOf(problem, spot))) });
+  };
+}
