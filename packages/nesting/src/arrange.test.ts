@@ -5,8 +5,13 @@ import { arrange, boundsOf, checkLayout, fillSheet, placeOutline, rectangleOutli
 import { sampleJob } from './sample-jobs';
 
 const FILM = { sheetWidthIn: 22, gapIn: 0.25, marginIn: 0.25 };
-const DTF = { sheetLengthsIn: [12, 24, 36, 48, 60, 120], sheetPricesCents: [700, 1200, 1800, 2300, 2800, 5200] };
-const boxes = (quantity, width, height = width) => [{ id: 'box', quantity, outline: rectangleOutline(width, height) }];
+const DTF = {
+  sheetLengthsIn: [12, 24, 36, 48, 60, 120],
+  sheetPricesCents: [700, 1200, 1800, 2300, 2800, 5200],
+};
+const boxes = (quantity, width, height = width) => [
+  { id: 'box', quantity, outline: rectangleOutline(width, height) },
+];
 const briefly = (timeLimitMs = 300) => ({ timeLimitMs, nowMs: tickingClock() });
 
 const jobs = fc.record({
@@ -15,18 +20,25 @@ const jobs = fc.record({
   marginIn: fc.constantFrom(0, 0.25, 0.4),
   cut: fc.constantFrom('tight', 'tight', 'straight'),
   items: fc
-    .array(fc.record({ quantity: fc.integer({ min: 1, max: 6 }), outline: outlines }), { minLength: 1, maxLength: 6 })
+    .array(fc.record({ quantity: fc.integer({ min: 1, max: 6 }), outline: outlines }), {
+      minLength: 1,
+      maxLength: 6,
+    })
     .map((items) => items.map((item, i) => ({ ...item, id: `piece-${i}` }))),
 });
 
 const shapesOf = (job, placements) =>
-  placements.map((placement) => placeOutline(job.items.find(({ id }) => id === placement.id).outline, placement));
+  placements.map((placement) =>
+    placeOutline(job.items.find(({ id }) => id === placement.id).outline, placement),
+  );
 
 function expectLegal(job, { lengthIn, placements }) {
   const shapes = shapesOf(job, placements);
   for (const [i, shape] of shapes.entries()) {
     const { left, top, right, bottom } = boundsOf(shape);
-    expect(Math.min(left, top, job.sheetWidthIn - right, lengthIn - bottom)).toBeGreaterThan(job.marginIn - 1e-4);
+    expect(Math.min(left, top, job.sheetWidthIn - right, lengthIn - bottom)).toBeGreaterThan(
+      job.marginIn - 1e-4,
+    );
     const nearest = Math.min(...shapes.slice(0, i).map((other) => clearanceBetween(shape, other)));
     expect(nearest).toBeGreaterThan(Math.max(0, job.gapIn - 1e-4));
   }
@@ -35,7 +47,10 @@ function expectLegal(job, { lengthIn, placements }) {
 /** Whether cuts from edge to edge can free every box. */
 function canBeCutStraight(all) {
   if (all.length <= 1) return true;
-  for (const [start, end] of [['left', 'right'], ['top', 'bottom']])
+  for (const [start, end] of [
+    ['left', 'right'],
+    ['top', 'bottom'],
+  ])
     for (const box of all) {
       const before = all.filter((other) => other[end] <= box[end]);
       const after = all.filter((other) => other[start] >= box[end]);
@@ -55,7 +70,8 @@ describe('arrange', () => {
         expectLegal(job, sheet);
         expect(sheet.placements).not.toHaveLength(0);
         if (sheetLengthsIn) expect(sheetLengthsIn).toContain(sheet.lengthIn);
-        if (job.cut === 'straight') expect(canBeCutStraight(shapesOf(job, sheet.placements).map(boundsOf))).toBe(true);
+        if (job.cut === 'straight')
+          expect(canBeCutStraight(shapesOf(job, sheet.placements).map(boundsOf))).toBe(true);
       }
       const placed = sheets.flatMap((sheet) => sheet.placements.map(({ id }) => id));
       expect(placed.sort()).toEqual(job.items.flatMap(({ id, quantity }) => Array(quantity).fill(id)));
@@ -65,7 +81,9 @@ describe('arrange', () => {
 
   test('nesting outlines takes a tenth less film than cutting straight', () => {
     const job = sampleJob(2, 6, 60, ['mascot', 'arch', 'word']);
-    const [tight, straight] = ['tight', 'straight'].map((cut) => arrange({ ...job, cut }, briefly(2000)).sheets[0]);
+    const [tight, straight] = ['tight', 'straight'].map(
+      (cut) => arrange({ ...job, cut }, briefly(800)).sheets[0],
+    );
     expect(checkLayout(job, tight)).toBeUndefined();
     expect(tight.lengthIn).toBeLessThan(0.9 * straight.lengthIn);
   });
@@ -82,7 +100,10 @@ describe('arrange', () => {
   });
 
   test('five 10 in squares put four on a 24 in sheet and one on another', () => {
-    const { sheets } = arrange({ ...FILM, cut: 'tight', sheetLengthsIn: [24], items: boxes(5, 10) }, briefly());
+    const { sheets } = arrange(
+      { ...FILM, cut: 'tight', sheetLengthsIn: [24], items: boxes(5, 10) },
+      briefly(),
+    );
     expect(sheets.map((sheet) => sheet.placements.length)).toEqual([4, 1]);
   });
 
@@ -113,7 +134,9 @@ describe('arrange', () => {
 
   test('a piece that cannot fit is named', () => {
     const items = [{ ...boxes(1, 23)[0], name: 'Banner' }];
-    expect(() => arrange({ ...FILM, cut: 'tight', items })).toThrow('Banner is 23 × 23 in, and the film holds 21.5 in');
+    expect(() => arrange({ ...FILM, cut: 'tight', items })).toThrow(
+      'Banner is 23 × 23 in, and the film holds 21.5 in',
+    );
   });
 });
 

@@ -35,7 +35,8 @@ export function arrange(job: Job, options: ArrangeOptions = {}): Arrangement {
   if (misfit) throw doesNotFit(misfit, job, maxLengthIn);
 
   const counts = items.map((item) => item.quantity);
-  const pack = job.cut === 'tight' ? createTightPacker(problem, counts, budget.leftMs()) : createStraightPacker(problem);
+  const pack =
+    job.cut === 'tight' ? createTightPacker(problem, counts, budget.leftMs()) : createStraightPacker(problem);
   if (sizes.length > 0) {
     const sheets = chooseSheets(problem, counts, sizes, pack, budget);
     return {

@@ -3,6 +3,9 @@ import { type Packer, type Packing, type Problem, type Spot, type Turn } from '.
 import { createRandom, type Random } from './random';
 
 const PASSES_WITHOUT_GAIN = 150;
+const MOST_TRIES = 40;
+/** Comparisons of a turn with a free rectangle that the first pass may spend, since it ignores the clock. */
+const FIRST_PASS_WORK = 50_000;
 const EPSILON = 1e-9;
 
 /** What is still to place, and how much each part is wanted. */
@@ -104,37 +107,46 @@ function lengthOf({ parts }: Problem, spots: Spot[]): number {
  * Guillotine packing of bounding boxes, a band at a time. After each pass a part is valued at the
  * film that its bands took, so the next pass places awkward parts while there is still a choice.
  */
-export const createStraightPacker = (problem: Problem): Packer => (counts, maxLength, budget) => {
-  const areas = problem.parts.map(boxArea);
-  const random = createRandom();
-  let values = areas;
-  let best: Packing = { spots: [], length: 0 };
-  let bestArea = -1;
-  for (let pass = 0, lastGain = 0; pass - lastGain < PASSES_WITHOUT_GAIN; pass++) {
-    const stock = { ...createStock(problem, counts), values, random };
-    const corrected = [...values];
-    const spots: Spot[] = [];
-    let length = 0;
-    let area = 0;
-    for (;;) {
-      const band = chooseBand(stock, problem.width, maxLength - length, Math.min(40, 2 + 4 * pass));
-      if (!band) break;
-      const bandArea = band.spots.reduce((sum, { part }) => sum + areas[part]!, 0);
-      const height = lengthOf(problem, band.spots);
-      for (const spot of band.spots) {
-        stock.counts[spot.part]!--;
-        const cost = (areas[spot.part]! * height * problem.width) / bandArea;
-        corrected[spot.part]! += ((cost - values[spot.part]!) * 0.3) / counts[spot.part]!;
-        spots.push({ ...spot, y: spot.y + length });
+export const createStraightPacker =
+  (problem: Problem): Packer =>
+  (counts, maxLength, budget) => {
+    const areas = problem.parts.map(boxArea);
+    const pieces = counts.reduce((sum, count) => sum + count, 0);
+    const firstTries = Math.max(2, Math.floor(FIRST_PASS_WORK / pieces / areas.length));
+    const random = createRandom();
+    let values = areas;
+    let best: Packing = { spots: [], length: 0 };
+    let bestArea = -1;
+    for (let pass = 0, lastGain = 0; pass - lastGain < PASSES_WITHOUT_GAIN; pass++) {
+      const stock = { ...createStock(problem, counts), values, random };
+      const corrected = [...values];
+      const spots: Spot[] = [];
+      let length = 0;
+      let area = 0;
+      for (;;) {
+        const band = chooseBand(
+          stock,
+          problem.width,
+          maxLength - length,
+          Math.min(MOST_TRIES, firstTries + 4 * pass),
+        );
+        if (!band) break;
+        const bandArea = band.spots.reduce((sum, { part }) => sum + areas[part]!, 0);
+        const height = lengthOf(problem, band.spots);
+        for (const spot of band.spots) {
+          stock.counts[spot.part]!--;
+          const cost = (areas[spot.part]! * height * problem.width) / bandArea;
+          corrected[spot.part]! += ((cost - values[spot.part]!) * 0.3) / counts[spot.part]!;
+          spots.push({ ...spot, y: spot.y + length });
+        }
+        length += height;
+        area += bandArea;
+        if (pass > 0 && budget.leftMs() <= 0) return best;
       }
-      length += height;
-      area += bandArea;
-      if (pass > 0 && budget.leftMs() <= 0) return best;
+      if (area > bestArea + 1e-6 || (area > bestArea - 1e-6 && length < best.length - 1e-6))
+        [best, bestArea, lastGain] = [{ spots, length }, area, pass];
+      if (spots.length === 0) break;
+      values = corrected;
     }
-    if (area > bestArea + 1e-6 || (area > bestArea - 1e-6 && length < best.length - 1e-6))
-      [best, bestArea, lastGain] = [{ spots, length }, area, pass];
-    if (spots.length === 0) break;
-    values = corrected;
-  }
-  return best;
-};
+    return best;
+  };

@@ -153,8 +153,4 @@ export function countsAfter(counts: readonly number[], spots: readonly Spot[]): 
 }
 
 /** Packs `counts[i]` copies of each part. Under a finite `maxLength` it leaves out what does not fit. */
-export type Packer = (
-  counts: readonly number[],
-  maxLength: number,
-  budget: Budget,
-) => Packing;
+export type Packer = (counts: readonly number[], maxLength: number, budget: Budget) => Packing;

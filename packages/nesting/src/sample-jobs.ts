@@ -6,13 +6,23 @@ const steps = (count: number): number[] => Array.from({ length: count }, (_, i) 
 
 /** Each is drawn in a square of side 1, and then stretched. */
 const SHAPES: Record<string, (random: Random) => { points: Point[]; aspect: number }> = {
-  badge: () => ({ points: steps(48).map((t) => [Math.cos(t * 2 * Math.PI), Math.sin(t * 2 * Math.PI)]), aspect: 1 }),
+  badge: () => ({
+    points: steps(48).map((t) => [Math.cos(t * 2 * Math.PI), Math.sin(t * 2 * Math.PI)]),
+    aspect: 1,
+  }),
   photo: (random) => ({ points: rectangleOutline(1, 1), aspect: 0.5 + random() * 0.7 }),
   mascot(random) {
-    const waves = [2, 3, 4, 5, 7].map((lobes) => ({ lobes, size: (random() * 0.55) / lobes, phase: random() * 7 }));
+    const waves = [2, 3, 4, 5, 7].map((lobes) => ({
+      lobes,
+      size: (random() * 0.55) / lobes,
+      phase: random() * 7,
+    }));
     const points = steps(80).map((t): Point => {
       const angle = t * 2 * Math.PI;
-      const radius = waves.reduce((sum, { lobes, size, phase }) => sum + size * Math.sin(lobes * angle + phase), 1);
+      const radius = waves.reduce(
+        (sum, { lobes, size, phase }) => sum + size * Math.sin(lobes * angle + phase),
+        1,
+      );
       return [radius * Math.cos(angle), radius * Math.sin(angle)];
     });
     return { points, aspect: 0.7 + random() * 0.45 };
@@ -44,7 +54,10 @@ export function sampleJob(seed: number, designs: number, pieces: number, kinds =
     const { left, top, right, bottom } = boundsOf(points);
     const widthIn = 2.5 + Math.round(random() ** 1.5 * 38) / 4;
     const outline = points.map(
-      ([x, y]): Point => [((x - left) / (right - left)) * widthIn, ((y - top) / (bottom - top)) * widthIn * aspect],
+      ([x, y]): Point => [
+        ((x - left) / (right - left)) * widthIn,
+        ((y - top) / (bottom - top)) * widthIn * aspect,
+      ],
     );
     return { id: `${kind}-${i + 1}`, quantity: 1, outline };
   });

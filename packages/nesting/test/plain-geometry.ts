@@ -3,9 +3,11 @@ import fc from 'fast-check';
 
 export const edgesOf = (ring) => ring.map((a, i) => [a, ring[(i + 1) % ring.length]]);
 
-const side = (a, b, p) => Math.sign(Math.round(1e10 * ((b[0] - a[0]) * (p[1] - a[1]) - (b[1] - a[1]) * (p[0] - a[0]))));
+const side = (a, b, p) =>
+  Math.sign(Math.round(1e10 * ((b[0] - a[0]) * (p[1] - a[1]) - (b[1] - a[1]) * (p[0] - a[0]))));
 
-export const edgesCross = ([a, b], [c, d]) => side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
+export const edgesCross = ([a, b], [c, d]) =>
+  side(a, b, c) * side(a, b, d) < 0 && side(c, d, a) * side(c, d, b) < 0;
 
 export function distanceToEdge([x, y], [[ax, ay], [bx, by]]) {
   const along = ((x - ax) * (bx - ax) + (y - ay) * (by - ay)) / ((bx - ax) ** 2 + (by - ay) ** 2);
@@ -16,7 +18,9 @@ export function distanceToEdge([x, y], [[ax, ay], [bx, by]]) {
 /** By winding number. */
 export function isInside(point, ring) {
   const bearing = ([x, y]) => Math.atan2(y - point[1], x - point[0]);
-  const turns = edgesOf(ring).map(([a, b]) => ((bearing(b) - bearing(a) + 3 * Math.PI) % (2 * Math.PI)) - Math.PI);
+  const turns = edgesOf(ring).map(
+    ([a, b]) => ((bearing(b) - bearing(a) + 3 * Math.PI) % (2 * Math.PI)) - Math.PI,
+  );
   return Math.abs(turns.reduce((sum, turn) => sum + turn)) > Math.PI;
 }
 
@@ -44,7 +48,10 @@ export const outlines = fc
   .map(({ radii, size, winding, shift }) =>
     radii.map((radius, i) => {
       const angle = (winding * 2 * Math.PI * i) / radii.length;
-      return [shift + (radius * size[0] * Math.cos(angle)) / 1000, (radius * size[1] * Math.sin(angle)) / 1000];
+      return [
+        shift + (radius * size[0] * Math.cos(angle)) / 1000,
+        (radius * size[1] * Math.sin(angle)) / 1000,
+      ];
     }),
   );
 

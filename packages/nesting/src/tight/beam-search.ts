@@ -150,7 +150,16 @@ export function beamSearch(search: Search, beamWidth: number, budget: Budget): F
   const spareDrops: Int32Array[] = [];
   const live = table.profiles.flatMap(({ part }, p) => (counts[part]! > 0 ? [p] : []));
   const drops = table.dropsOnto(skyline, live);
-  let best: State = { move: undefined, counts, live, skyline, drops, value: 0, floor: 0, units: Math.max(...skyline) };
+  let best: State = {
+    move: undefined,
+    counts,
+    live,
+    skyline,
+    drops,
+    value: 0,
+    floor: 0,
+    units: Math.max(...skyline),
+  };
 
   for (let beam = [best]; beam.length > 0; ) {
     const width = budget.leftMs() > 0 ? beamWidth : 1;

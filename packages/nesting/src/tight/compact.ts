@@ -19,7 +19,11 @@ function toBody(field: DistanceField, canTurn: boolean, { part, x, y, rotationDe
   const body = new Body(part, field, canTurn);
   body.moveTo(0, 0, (rotationDeg * Math.PI) / 180);
   const { cos, sin, angle } = body;
-  body.moveTo(x + field.centerX * cos - field.centerY * sin, y + field.centerX * sin + field.centerY * cos, angle);
+  body.moveTo(
+    x + field.centerX * cos - field.centerY * sin,
+    y + field.centerX * sin + field.centerY * cos,
+    angle,
+  );
   return body;
 }
 
@@ -32,7 +36,11 @@ const toSpot = ({ part, x, y, angle, cos, sin, field }: Body): Spot => ({
 
 function isLegal(problem: Problem, { spots, length }: Packing): boolean {
   const { width, inset, gap, parts } = problem;
-  const film = { sheetWidthIn: width + 2 * inset, gapIn: gap + CHECK_MARGIN_IN, marginIn: inset + gap / 2 + CHECK_MARGIN_IN };
+  const film = {
+    sheetWidthIn: width + 2 * inset,
+    gapIn: gap + CHECK_MARGIN_IN,
+    marginIn: inset + gap / 2 + CHECK_MARGIN_IN,
+  };
   const layout = { lengthIn: length + 2 * inset + CHECK_MARGIN_IN, placements: toPlacements(problem, spots) };
   return !checkLayout({ ...film, items: parts }, layout);
 }
@@ -47,7 +55,8 @@ export function createCompactor(problem: Problem): (packing: Packing, budget: Bu
   const fields = new Map<number, DistanceField>();
 
   return (packing, budget) => {
-    if (budget.leftMs() < LEAST_MS_PER_PIECE * packing.spots.length || packing.spots.length === 0) return packing;
+    if (budget.leftMs() < LEAST_MS_PER_PIECE * packing.spots.length || packing.spots.length === 0)
+      return packing;
     const bodies = packing.spots.map((spot) => {
       const { outline, rotationsDeg } = problem.parts[spot.part]!;
       const field = fields.get(spot.part) ?? new DistanceField(outline, problem.gap + 8 * skin);

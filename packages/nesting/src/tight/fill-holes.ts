@@ -29,7 +29,13 @@ function take(column: Column, from: number, to: number): void {
 }
 
 /** Slides a profile along from `units` until it is clear, or is past `limit`. */
-function slideClear(columns: Column[], { near, far }: Profile, x: number, units: number, limit: number): number {
+function slideClear(
+  columns: Column[],
+  { near, far }: Profile,
+  x: number,
+  units: number,
+  limit: number,
+): number {
   let at = units;
   for (let i = 0, clear = 0; clear < near.length && at <= limit; ) {
     const column = columns[x + i]!;
@@ -46,7 +52,12 @@ function slideClear(columns: Column[], { near, far }: Profile, x: number, units:
 }
 
 /** Adds up to `counts` more pieces wherever they fit round the fixed ones, largest first. */
-export function fillHoles(problem: Problem, fixed: readonly Spot[], counts: readonly number[], maxLength: number): Spot[] {
+export function fillHoles(
+  problem: Problem,
+  fixed: readonly Spot[],
+  counts: readonly number[],
+  maxLength: number,
+): Spot[] {
   const grid = createGrid(problem, COLUMNS);
   const columns: Column[] = Array.from({ length: COLUMNS }, () => []);
   for (const { part, x, y, rotationDeg } of fixed) {
@@ -76,7 +87,8 @@ export function fillHoles(problem: Problem, fixed: readonly Spot[], counts: read
         }
       if (!best) break;
       const { profile, x, units } = best;
-      for (const [i, near] of profile.near.entries()) take(columns[x + i]!, units + near, units + profile.far[i]!);
+      for (const [i, near] of profile.near.entries())
+        take(columns[x + i]!, units + near, units + profile.far[i]!);
       added.push(spotAt(grid, profile, x, units));
     }
   }

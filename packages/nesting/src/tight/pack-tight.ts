@@ -9,7 +9,11 @@ const OVERFILL = 1.04;
 const COMPACTING_MS_PER_PIECE = 1.2;
 
 /** Nests outlines. Bounding boxes are packed too, since no grid is as exact with rectangles. */
-export function createTightPacker(problem: Problem, allCounts: readonly number[], timeLimitMs: number): Packer {
+export function createTightPacker(
+  problem: Problem,
+  allCounts: readonly number[],
+  timeLimitMs: number,
+): Packer {
   const packBoxes = createStraightPacker(problem);
   const stack = createStacker(problem, allCounts, timeLimitMs);
   const compact = createCompactor(problem);

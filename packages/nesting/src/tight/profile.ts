@@ -108,7 +108,10 @@ export function profilesOf(problem: Problem, grid: Grid, part: number, most: num
   const { hull, rotationsDeg, squareTurns } = problem.parts[part]!;
   const profiles: Profile[] = [];
   const tolerance = grid.columnWidth / grid.unit / 3;
-  const angles = rotationsDeg ?? [...squareTurns.map((turn) => turn.rotationDeg), ...candidateAnglesDeg(hull)];
+  const angles = rotationsDeg ?? [
+    ...squareTurns.map((turn) => turn.rotationDeg),
+    ...candidateAnglesDeg(hull),
+  ];
   for (const angle of new Set(angles)) {
     const turn = turnOf(hull, part, angle, problem.gap);
     if (!fitsStrip(turn, problem)) continue;

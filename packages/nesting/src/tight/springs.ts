@@ -175,7 +175,8 @@ export class Springs {
         const b = sorted[j]!;
         const reach = a.field.radius + b.field.radius + room;
         if (b.y - a.y > reach) break;
-        if ((a.x - b.x) ** 2 + (a.y - b.y) ** 2 < reach * reach) contacts.push(contactOf(a, b), contactOf(b, a));
+        if ((a.x - b.x) ** 2 + (a.y - b.y) ** 2 < reach * reach)
+          contacts.push(contactOf(a, b), contactOf(b, a));
       }
     return contacts;
   }
@@ -204,7 +205,11 @@ export class Springs {
       let energy = pressure * this.length;
       for (let i = 0; i < bodies.length; i++) {
         const body = bodies[i]!;
-        body.moveTo(at[i * 3]!, at[i * 3 + 1]! + at[last]! * shares[i]!, startAngles[i]! + at[i * 3 + 2]! * turnRates[i]!);
+        body.moveTo(
+          at[i * 3]!,
+          at[i * 3 + 1]! + at[last]! * shares[i]!,
+          startAngles[i]! + at[i * 3 + 2]! * turnRates[i]!,
+        );
         body.slopeX = 0;
         body.slopeY = 0;
         body.slopeAngle = 0;

@@ -29,7 +29,12 @@ const SIZE_BIAS = 0.1;
 export const startingPrices = ({ parts }: Problem): number[] => parts.map(({ area }) => area ** 1.15);
 
 /** A part that was left until late is one that the search avoids, so its price goes up. */
-function correctPrices({ problem, table, prices }: Batch, counts: number[], steps: Step[], rate: number): void {
+function correctPrices(
+  { problem, table, prices }: Batch,
+  counts: number[],
+  steps: Step[],
+  rate: number,
+): void {
   const all = totalArea(problem, counts);
   let done = 0;
   for (const { profile } of steps) {
@@ -64,7 +69,11 @@ export function stackBatch(
       start.counts[partOf(step)]!--;
       addToSkyline(start.skyline, table, step);
     }
-    const { steps, units } = beamSearch({ grid, table, values, maxUnits: limit, ...start }, beamWidth, budget);
+    const { steps, units } = beamSearch(
+      { grid, table, values, maxUnits: limit, ...start },
+      beamWidth,
+      budget,
+    );
     return { steps: [...kept, ...steps], units };
   }
 
@@ -92,7 +101,10 @@ export function stackBatch(
     if (leftMs <= 0) break;
     const affordable = Math.floor((leftMs * beamWidth) / Math.max(0.01, startMs - leftMs));
     if (pass >= GREEDY_PASSES)
-      beamWidth = Math.max(1, Math.min(Math.ceil(beamWidth * BEAM_GROWTH), affordable, WIDEST_BEAM, pieces * 4));
+      beamWidth = Math.max(
+        1,
+        Math.min(Math.ceil(beamWidth * BEAM_GROWTH), affordable, WIDEST_BEAM, pieces * 4),
+      );
   }
 
   // The beam judges waste rather than where the layout ends, so the last pieces are tried again against a limit.

@@ -15,7 +15,10 @@ const MOST_PROFILES_PER_PART = 16;
 const NO_LIMIT_UNITS = 1e9;
 
 function columnsFor(problem: Problem, counts: readonly number[]): number {
-  const areaTimesSide = problem.parts.reduce((sum, { area }, i) => sum + counts[i]! * area * Math.sqrt(area), 0);
+  const areaTimesSide = problem.parts.reduce(
+    (sum, { area }, i) => sum + counts[i]! * area * Math.sqrt(area),
+    0,
+  );
   const typicalSide = areaTimesSide / totalArea(problem, counts);
   const fineness = Math.round((COLUMNS_PER_PIECE * problem.width) / typicalSide / COARSE_COLUMNS);
   return COARSE_COLUMNS * Math.max(1, Math.min(3, fineness));

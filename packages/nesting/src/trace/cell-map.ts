@@ -11,7 +11,8 @@ function within({ cells, columns, rows }: CellMap, value: number, radius: number
   for (let i = 0; i < cells.length; i++)
     if (cells[i] === value) vertical[i] = 0;
     else if (i >= columns) vertical[i] = vertical[i - columns]! + 1;
-  for (let i = cells.length - columns - 1; i >= 0; i--) vertical[i] = Math.min(vertical[i]!, vertical[i + columns]! + 1);
+  for (let i = cells.length - columns - 1; i >= 0; i--)
+    vertical[i] = Math.min(vertical[i]!, vertical[i + columns]! + 1);
   const near = new Uint8Array(cells.length);
   for (let row = 0; row < rows; row++)
     for (let column = 0; column < columns; column++) {
@@ -71,7 +72,10 @@ export function coverPinches({ cells, columns }: CellMap): void {
   for (let isChanged = true; isChanged; ) {
     isChanged = false;
     for (let i = 0; i + columns + 1 < cells.length; i++) {
-      const isPinch = cells[i] !== cells[i + 1] && cells[i] === cells[i + columns + 1] && cells[i + 1] === cells[i + columns];
+      const isPinch =
+        cells[i] !== cells[i + 1] &&
+        cells[i] === cells[i + columns + 1] &&
+        cells[i + 1] === cells[i + columns];
       if (!isPinch) continue;
       cells[i] = 1;
       cells[i + 1] = 1;

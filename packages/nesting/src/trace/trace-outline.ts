@@ -68,10 +68,12 @@ export function traceOutline(
   const cells = new Uint8Array(columns * rows);
   for (let y = top; y < bottom; y++) {
     const rowStart = (Math.floor((y - top) / cellPx) + border) * columns + border;
-    for (let x = left; x < right; x++) if (alpha[y * width + x]) cells[rowStart + Math.floor((x - left) / cellPx)] = 1;
+    for (let x = left; x < right; x++)
+      if (alpha[y * width + x]) cells[rowStart + Math.floor((x - left) / cellPx)] = 1;
   }
 
-  const simplify = (ring: Point[]): Point[] => simplifyOutward(ring, bounds, (sidePx * CHEAP_SIDE) ** 2, MOST_POINTS);
+  const simplify = (ring: Point[]): Point[] =>
+    simplifyOutward(ring, bounds, (sidePx * CHEAP_SIDE) ** 2, MOST_POINTS);
   const joined = joinParts({ cells, columns, rows }, side);
   const rings = [simplify(hull)];
   if (joined) {
