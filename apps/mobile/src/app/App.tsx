@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { watchConnection } from '../data/connection';
 import { createStore } from '../data/store';
+import { PaymentWatch } from '../features/payment/PaymentWatch';
 import { ToastHost, useIsDark } from '../ui';
 import { Navigator } from './Navigator';
 import { useAnalytics } from './use-analytics';
@@ -16,6 +17,7 @@ function Shell(): ReactElement {
     <SafeAreaProvider>
       <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
       <Navigator />
+      <PaymentWatch />
       <ToastHost />
     </SafeAreaProvider>
   );

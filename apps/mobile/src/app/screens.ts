@@ -12,6 +12,7 @@ import { paymentScreens } from '../features/payment/screens';
 import { quickOrderScreens } from '../features/quick-order/screens';
 import { sheetScreens } from '../features/sheet/screens';
 import { signInScreens } from '../features/sign-in/screens';
+import { vipScreens } from '../features/vip/screens';
 
 export const screens: ScreenTable = {
   ...accountScreens,
@@ -27,4 +28,5 @@ export const screens: ScreenTable = {
   ...quickOrderScreens,
   ...sheetScreens,
   ...signInScreens,
+  ...vipScreens,
 };

@@ -1,4 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Crown from 'lucide-react-native/icons/crown';
+import FileBadge from 'lucide-react-native/icons/file-badge';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -7,6 +10,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { useNavigate, useOpenTab } from '../../data/navigation';
 import { useMe, useSession } from '../../data/session';
@@ -50,6 +54,12 @@ export default function AccountScreen(): ReactElement {
         <ListRow label="Profile" icon={UserRound} onPress={() => setSheet('profile')} />
         <ListRow label="Addresses" icon={MapPin} onPress={() => navigate('Addresses')} />
         <ListRow label="Notification settings" icon={Bell} onPress={() => navigate('NotificationSettings')} />
+      </Group>
+      <Group title="Savings and payment">
+        <ListRow label="VIP membership" icon={Crown} onPress={() => navigate('Vip')} />
+        <ListRow label="Credit and cashback" icon={Wallet} onPress={() => navigate('Credit')} />
+        <ListRow label="Saved cards" icon={CreditCard} onPress={() => navigate('Cards')} />
+        <ListRow label="Resale certificates" icon={FileBadge} onPress={() => navigate('Certificates')} />
       </Group>
       <Group title="Security and privacy">
         <ListRow label="Change email" icon={Mail} onPress={() => setSheet('email')} />

@@ -1,0 +1,306 @@
+import { buffer } from 'node:stream/consumers';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { spawnShop } from '../../../scripts/spawn-shop';
+import { freePort } from '../../../scripts/start-postgres';
+import { sweepCheckouts } from '../src/features/checkout/close-checkout';
+import { listPaymentAlerts, retryPaymentAlert } from '../src/features/payments';
+import { cancelAndRefund } from '../src/features/refunds';
+import { buyLabel } from '../src/features/shipping';
+import { guest, NEW_YORK, OHIO, refusal } from './callers';
+import { easyPostStandIn, LABEL_BYTES } from './stand-ins/easypost';
+import { stripeStandIn } from './stand-ins/stripe';
+import { addBlank, stockOf } from './stock-blank';
+import { testShop } from './test-shop';
+
+const [stripe, easyPost] = await Promise.all([stripeStandIn(), easyPostStandIn()]);
+const env = {
+  ...stripe.env,
+  ...easyPost.env,
+  TAX_PROVIDER: 'stripe',
+  PROVIDER_TIMEOUT_SECONDS: '3',
+  LOG_LEVEL: 'silent',
+};
+afterAll(() => [stripe, easyPost].forEach((service) => service.close()));
+afterEach(() => [stripe, easyPost].forEach((service) => service.heal()));
+const demo = testShop({ env });
+
+/** A customer at the card sheet, with one $5 blank. */
+async function atTheSheet(address, choices) {
+  const pat = await demo.customer();
+  const line = await addBlank(demo.shop, pat);
+  const orderId = await pat.beginCheckout(address && { ...(await pat.shipTo(address)), ...choices });
+  const payment = await pat.call('createPayment', { orderId });
+  const status = () => pat.call('getCheckout', { orderId });
+  const order = async () => (await pat.call('listOrders', {})).items[0];
+  return { pat, line, orderId, payment, status, order };
+}
+
+async function paidOrder(...terms) {
+  const sale = await atTheSheet(...terms);
+  stripe.pay(sale.payment.id);
+  await sale.status();
+  return { ...sale, itemIds: (await sale.order()).items.map(({ id }) => id) };
+}
+
+const alertOf = async (orderId) =>
+  (await listPaymentAlerts(demo.shop.db)).find((alert) => alert.orderId === orderId);
+
+describe('Stripe', () => {
+  test('a decline and 3-D Secure leave the checkout open, and the webhook makes the order', async () => {
+    const { pat, orderId, payment, status, order } = await atTheSheet();
+    expect(payment.stripe).toMatchObject({
+      publishableKey: 'pk_test_stand_in',
+      clientSecret: `${payment.id}_secret_x`,
+    });
+    const payWith = (behaves) =>
+      pat.call('payWithSavedCard', {
+        orderId,
+        cardId: stripe.saveCard(payment.stripe.customerId, behaves).id,
+      });
+    expect(await payWith('declined')).toMatchObject({
+      status: 'declined',
+      message: 'Your card was declined.',
+    });
+    expect(await payWith('3ds')).toMatchObject({ status: 'pending', waitingFor: 'customer' });
+    stripe.pay(payment.id, 'slow');
+    expect(await status()).toMatchObject({ status: 'pending', waitingFor: 'bank' });
+    expect((await refusal(pat.call('deleteMe', { confirm: 'DELETE' }))).code).toBe('payment_in_progress');
+    stripe.succeed(stripe.get(payment.id));
+    await stripe.deliver(demo.url);
+    await expect.poll(order).toMatchObject({ id: orderId, paymentIntentId: payment.id });
+    expect((await refusal(pat.call('confirmPayment', { orderId, cardToken: 'tok_approved' }))).code).toBe(
+      'not_found',
+    );
+  });
+
+  test('paid, but no webhook ever: the sweeper makes the order, dated by the charge', async () => {
+    const { payment, order } = await atTheSheet();
+    stripe.pay(payment.id);
+    stripe.get(stripe.get(payment.id).latest_charge).created = Date.parse('2027-03-12T14:59:59-05:00') / 1000;
+    await sweepCheckouts(demo.shop);
+    expect(await order()).toMatchObject({ sameDay: true, shipDate: '2027-03-12' });
+  });
+
+  test('key reused with other parameters: another address at the same total checks out', async () => {
+    const { pat, payment } = await atTheSheet(OHIO);
+    const orderId = await pat.beginCheckout(await pat.shipTo({ ...OHIO, line1: '14 High St' }));
+    const second = await pat.call('createPayment', { orderId });
+    expect([second.amountCents, stripe.pay(payment.id), stripe.pay(second.id)]).toEqual([
+      payment.amountCents,
+      'canceled',
+      'succeeded',
+    ]);
+    expect(await pat.call('getCheckout', { orderId })).toMatchObject({
+      status: 'paid',
+      address: { line1: '14 High St' },
+    });
+  });
+
+  test.each(['hang', 429, 502])('%s is never a decline, and frees no hold', async (fault) => {
+    const { line, payment, status } = await atTheSheet();
+    stripe.pay(payment.id);
+    stripe.fail(new RegExp(`${payment.id}$`), fault, 99);
+    expect((await refusal(status())).code).toBe('unavailable');
+    expect(await stockOf(demo.shop, line)).toEqual({ stock: 100, held: 1 });
+    stripe.heal();
+    expect((await status()).status).toBe('paid');
+  });
+
+  test('a wrong or old signature is refused', async () => {
+    const event = {
+      id: 'evt_x',
+      type: 'payment_intent.succeeded',
+      data: { object: { object: 'payment_intent' } },
+    };
+    const sent = [{ secret: 'whsec_other' }, { timestamp: Math.floor(Date.now() / 1000) - 400 }, {}];
+    expect(await Promise.all(sent.map((signing) => stripe.send(demo.url, event, signing)))).toEqual([
+      400, 400, 200,
+    ]);
+  });
+
+  test("money for a closed checkout, or of the wrong amount, is refunded and shown; another shop's is left", async () => {
+    const [gone, short] = [await atTheSheet(), await atTheSheet()];
+    await gone.pat.call('deleteMe', { confirm: 'DELETE' });
+    expect(stripe.all('customer').map(({ id }) => id)).not.toContain(gone.payment.stripe.customerId);
+    const foreign = stripe.make('pi', 'payment_intent', {
+      amount: 900,
+      metadata: { checkoutId: crypto.randomUUID(), seal: 'theirs' },
+    });
+    stripe.succeed(foreign);
+    stripe.succeed(stripe.get(gone.payment.id));
+    stripe.succeed(stripe.get(short.payment.id), { amount_received: 100 });
+    await stripe.deliver(demo.url);
+    await expect
+      .poll(() => [gone.payment, short.payment, foreign].map(({ id }) => stripe.refundedCents(id)))
+      .toEqual([gone.payment.amountCents, 100, 0]);
+    expect(await alertOf(gone.orderId)).toMatchObject({ kind: 'strayPayment' });
+    expect([await short.order(), await stockOf(demo.shop, short.line)]).toEqual([
+      undefined,
+      { stock: 100, held: 0 },
+    ]);
+  });
+
+  test('a refund whose reply is lost is made once, one that fails is shown and retried, and tax is reversed', async () => {
+    const { orderId, payment, itemIds, order } = await paidOrder();
+    const refundStatus = async () => (await order()).refunds[0].status;
+    stripe.fail(/POST \/v1\/refunds/, 'lost', 2);
+    await cancelAndRefund(demo.shop, { itemIds, to: 'card', reason: 'Asked' });
+    await expect.poll(refundStatus).toBe('succeeded');
+    const made = stripe.all('refund').filter((refund) => refund.payment_intent === payment.id);
+    expect(made).toMatchObject([{ amount: payment.amountCents }]);
+
+    stripe.emit('refund.failed', made[0], { status: 'failed', failure_reason: 'expired_or_canceled_card' });
+    await stripe.deliver(demo.url);
+    await expect.poll(refundStatus).toBe('failed');
+    await retryPaymentAlert(demo.shop, (await alertOf(orderId)).id);
+    await expect.poll(refundStatus).toBe('succeeded');
+    expect(stripe.refundedCents(payment.id)).toBe(payment.amountCents);
+    const sale = stripe.all('tax.transaction').find(({ reference }) => reference === orderId);
+    expect(
+      stripe.all('tax.transaction').filter((entry) => entry.original_transaction === sale.id),
+    ).toMatchObject([{ flat_amount: `-${payment.amountCents}` }]);
+  });
+
+  test('a dispute holds the order', async () => {
+    const { orderId, payment, order } = await paidOrder();
+    stripe.emit(
+      'charge.dispute.created',
+      stripe.make('dp', 'dispute', { payment_intent: payment.id, amount: 775 }),
+    );
+    await stripe.deliver(demo.url);
+    await expect.poll(async () => (await order()).items[0].state).toBe('held');
+    expect(await alertOf(orderId)).toMatchObject({ kind: 'dispute', amountCents: 775 });
+  });
+
+  test('VIP follows the subscription, not the return from its page', async () => {
+    const pat = await demo.customer();
+    const vipStatus = async () => (await pat.call('getMe')).vipStatus;
+    await pat.call('joinVip', { tierId: 'vip-5' });
+    expect((await pat.call('joinVip', { tierId: 'vip-10' })).url).toBe(`${stripe.url}/checkout`);
+    const pages = stripe.all('checkout.session').slice(-2);
+    expect(pages).toMatchObject([{ status: 'expired' }, { status: 'open', cents: 1900 }]);
+    expect((await pat.call('getMembership', { recheck: 'true' })).status).toBe('none');
+    const subscription = stripe.subscribe(pages[1]);
+    await stripe.deliver(demo.url);
+    await expect.poll(vipStatus).toBe('active');
+    expect(await pat.call('cancelVip')).toMatchObject({ status: 'active', isEnding: true });
+    await pat.call('joinVip', { tierId: 'vip-5' });
+    expect(await pat.call('getMembership', {})).toMatchObject({ tierId: 'vip-5', isEnding: false });
+    stripe.emit('customer.subscription.updated', subscription, { status: 'past_due' });
+    await stripe.deliver(demo.url);
+    await expect.poll(vipStatus).toBe('lapsed');
+    await pat.call('deleteMe', { confirm: 'DELETE' });
+    expect(subscription.status).toBe('canceled');
+  });
+
+  test('Stripe Tax takes a cart of 300 lines, and nothing is guessed when it is down', async () => {
+    const lines = Array.from({ length: 300 }, (_, at) => ({
+      amountCents: at < 20 ? 20_000 + at : 1000,
+      quantity: 1,
+      isClothing: at < 150,
+    }));
+    const request = { address: OHIO, lines, feesCents: 800, isExempt: false };
+    expect(await demo.shop.tax.calculate(request)).toMatchObject({
+      feesTaxCents: 80,
+      lineTaxCents: lines.map(({ isClothing }) => (isClothing ? 0 : 100)),
+    });
+    expect((await demo.shop.tax.calculate({ ...request, isExempt: true })).feesTaxCents).toBe(0);
+    const { pat, orderId } = await atTheSheet();
+    expect(await pat.beginCheckout()).toBe(orderId);
+    stripe.fail(/calculations/, 502, 9);
+    expect(await refusal(pat.call('quoteCart', { fulfillment: 'pickup' }))).toMatchObject({
+      code: 'unavailable',
+      message: /tax/,
+    });
+  });
+});
+
+describe('EasyPost', () => {
+  test('rates come from weight and box, cheapest first, to the cent', async () => {
+    const pat = await demo.customer();
+    await addBlank(demo.shop, pat, { quantity: 24 });
+    const { shippingRates } = await pat.call('quoteCart', await pat.shipTo(NEW_YORK));
+    expect(shippingRates.map(({ name, priceCents }) => `${name} ${priceCents}`)).toEqual([
+      'USPS Ground Advantage 820',
+      'USPS Priority 990',
+      'USPS Express 3310',
+    ]);
+    expect([...easyPost.shipments.values()].at(-1).parcel).toEqual({
+      weight: 158,
+      length: 14,
+      width: 12,
+      height: 8,
+    });
+    const { fields } = await refusal(
+      pat.call('quoteCart', await pat.shipTo({ ...NEW_YORK, line1: '1 Nowhere Rd' })),
+    );
+    expect(fields.addressId).toMatch('address not found');
+  });
+
+  test.each(['hang', 429, 502, 'no carrier'])(
+    '%s gives no guessed rate, and flat rates go on',
+    async (fault) => {
+      const pat = await demo.customer();
+      await pat.addTransfer();
+      const request = await pat.shipTo(NEW_YORK);
+      easyPost.carriersAreDown = fault === 'no carrier';
+      if (!easyPost.carriersAreDown) easyPost.fail(/v2/, fault, 9);
+      expect((await pat.call('quoteCart', request)).shippingCents).toBe(799);
+      await addBlank(demo.shop, pat);
+      expect((await refusal(pat.call('quoteCart', request))).message).toMatch(
+        "Shipping rates can't be fetched",
+      );
+      easyPost.carriersAreDown = false;
+    },
+  );
+
+  test('a label is bought once though its reply is lost, and delivery completes the order', async () => {
+    const { orderId, itemIds, order } = await paidOrder(NEW_YORK, {
+      shippingRateId: 'USPS:Priority',
+      blind: true,
+      senderName: 'Pat Prints',
+    });
+    easyPost.fail(/buy$/, 'lost');
+    await expect(buyLabel(demo.shop, orderId, itemIds)).rejects.toThrow('will not buy a second label');
+    const { trackingNumber, fileKey, ...label } = await buyLabel(demo.shop, orderId, itemIds);
+    expect(label).toMatchObject({ carrier: 'USPS', service: 'Priority', costCents: 990 });
+    expect(easyPost.purchases).toMatchObject([{ from_address: { name: 'Pat Prints' } }]);
+    expect(await buffer((await demo.shop.files.read(fileKey)).stream)).toEqual(LABEL_BYTES);
+
+    await (await demo.staff()).call('transitionItems', { itemIds, state: 'shipped', trackingNumber });
+    expect(await easyPost.track(demo.url, trackingNumber, 'delivered', 'guess')).toBe(400);
+    for (const status of ['delivered', 'delivered', 'in_transit'])
+      expect(await easyPost.track(demo.url, trackingNumber, status)).toBe(200);
+    await expect.poll(async () => (await order()).status).toBe('completed');
+  });
+});
+
+test('printshop serve names each setting it lacks, refuses test cards, and starts with them all', async () => {
+  const lacking = await spawnShop({}, ['serve']).catch((error) => error.message);
+  expect(lacking.match(/\w+(?= is not set)/g)).toEqual([
+    'STRIPE_SECRET_KEY',
+    'STRIPE_PUBLISHABLE_KEY',
+    'STRIPE_WEBHOOK_SECRET',
+    'EASYPOST_API_KEY',
+    'EASYPOST_WEBHOOK_SECRET',
+    'PUBLIC_URL',
+    'SMTP_URL',
+  ]);
+  const PORT = String(await freePort());
+  const full = {
+    ...stripe.env,
+    ...easyPost.env,
+    PORT,
+    PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+    SMTP_URL: stripe.url.replace('http', 'smtp'),
+  };
+  await expect(spawnShop(full, ['serve'])).rejects.toThrow('STRIPE_SECRET_KEY is a test key');
+  const real = await spawnShop(
+    { ...full, STRIPE_SECRET_KEY: 'sk_live_stand_in', STRIPE_PUBLISHABLE_KEY: 'pk_live_stand_in' },
+    ['serve'],
+  );
+  const { isDemo } = await guest(real.url)
+    .call('getShop')
+    .finally(() => real.stop());
+  expect(isDemo).toBe(false);
+});
