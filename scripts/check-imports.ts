@@ -11,7 +11,8 @@ const API_TIERS = [
   ['credit', 'membership', 'shipping', 'tax', 'gang-sheets', 'pairing', 'catalog-import'],
   ['cart', 'orders'],
   ['checkout', 'refunds'],
-  ['webhooks', 'production', 'cancellation', 'reorder', 'problems', 'account', 'reports', 'owner'],
+  ['webhooks', 'production', 'cancellation', 'reorder', 'problems', 'reports', 'owner'],
+  ['account'],
 ];
 const APP_LAYERS = [['platform'], ['data', 'ui'], ['widgets'], ['features'], ['app']];
 const PACKAGE_LAYERS = [['core'], ['contract', 'nesting'], ['client', 'imaging', 'tables']];

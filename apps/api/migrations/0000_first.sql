@@ -341,10 +341,58 @@ CREATE TABLE "problem_reports" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blank_marks" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"is_purchased" boolean DEFAULT false NOT NULL,
+	"is_picked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "holds" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"message" text,
+	"answered_at" timestamp with time zone,
+	"has_new_artwork" boolean DEFAULT false NOT NULL,
+	"ordered_print" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "print_files" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
-	"file_key" text,
+	"file_key" text NOT NULL,
+	"is_ready" boolean DEFAULT false NOT NULL,
 	"requested_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "print_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "print_runs_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"finish_id" text NOT NULL,
+	"finish_name" text NOT NULL,
+	"film_width_in" real NOT NULL,
+	"cut" text NOT NULL,
+	"status" text NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"problem" text,
+	"orders" integer NOT NULL,
+	"pieces" integer NOT NULL,
+	"length_in" real DEFAULT 0 NOT NULL,
+	"files" jsonb,
+	"claim_id" uuid,
+	"fetched_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "print_runs_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "reprints" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"copies" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "run_items" (
+	"run_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"copies" integer NOT NULL,
+	"is_current" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "run_items_run_id_item_id_pk" PRIMARY KEY("run_id","item_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -507,7 +555,12 @@ ALTER TABLE "card_declines" ADD CONSTRAINT "card_declines_user_id_users_id_fk" F
 ALTER TABLE "payers" ADD CONSTRAINT "payers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "problem_reports" ADD CONSTRAINT "problem_reports_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blank_marks" ADD CONSTRAINT "blank_marks_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "print_files" ADD CONSTRAINT "print_files_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reprints" ADD CONSTRAINT "reprints_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_items" ADD CONSTRAINT "run_items_run_id_print_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."print_runs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_items" ADD CONSTRAINT "run_items_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_item_id_order_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."order_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunded_items" ADD CONSTRAINT "refunded_items_refund_id_refunds_id_fk" FOREIGN KEY ("refund_id") REFERENCES "public"."refunds"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -532,16 +585,21 @@ CREATE INDEX "notifications_user_id_position_index" ON "notifications" USING btr
 CREATE INDEX "item_events_item_id_index" ON "item_events" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "order_items_order_id_index" ON "order_items" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_items_state_index" ON "order_items" USING btree ("state");--> statement-breakpoint
+CREATE INDEX "order_items_tracking_number_index" ON "order_items" USING btree ("tracking_number");--> statement-breakpoint
 CREATE INDEX "orders_user_id_created_at_number_index" ON "orders" USING btree ("user_id","created_at","number");--> statement-breakpoint
 CREATE INDEX "orders_status_ship_date_index" ON "orders" USING btree ("status","ship_date");--> statement-breakpoint
+CREATE INDEX "orders_by_words" ON "orders" USING gin (to_tsvector('simple', translate(coalesce("po_number", '') || ' ' || coalesce("address"->>'name', ''), '@.-_+/:<>&~', '           ')));--> statement-breakpoint
 CREATE INDEX "card_declines_user_id_index" ON "card_declines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "card_refunds_created_at_index" ON "card_refunds" USING btree ("created_at") WHERE "card_refunds"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "problem_reports_order_id_index" ON "problem_reports" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "problem_reports_user_id_index" ON "problem_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "print_runs_with_files" ON "print_runs" USING btree ("number") WHERE "print_runs"."files" is not null;--> statement-breakpoint
+CREATE INDEX "run_items_item_id_index" ON "run_items" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "refunded_items_refund_id_index" ON "refunded_items" USING btree ("refund_id");--> statement-breakpoint
 CREATE INDEX "refunds_order_id_index" ON "refunds" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "sessions_subject_id_index" ON "sessions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "labels_tracking_number_index" ON "labels" USING btree ("tracking_number");--> statement-breakpoint
 CREATE INDEX "certificates_user_id_index" ON "certificates" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tax_records_sold_at_index" ON "tax_records" USING btree ("sold_at") WHERE "tax_records"."calculation_id" is not null;--> statement-breakpoint
-CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_by_words" ON "users" USING gin (to_tsvector('simple', translate(coalesce("name", '') || ' ' || coalesce("business_name", '') || ' ' || coalesce("email", ''), '@.-_+/:<>&~', '           ')));

@@ -1,3 +1,5 @@
+import './floor/floor.css';
+import './parts/parts.css';
 import { AppShell, Box, Burger, Button, Group, NavLink, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { type ReactElement, Suspense } from 'react';
@@ -6,6 +8,7 @@ import { client, reportFailure, useQuery } from './api';
 import { MENU_GROUPS, type Page } from './page';
 import { pages } from './pages';
 import { LoadingRows } from './parts/Loaded';
+import { Shortcuts } from './Shortcuts';
 import { SignInPage } from './SignInPage';
 
 function Menu({ allowed, onChoose }: { allowed: Page[]; onChoose: () => void }): ReactElement[] {
@@ -53,15 +56,18 @@ export function Shell(): ReactElement | null {
       <AppShell.Header>
         <Group h="100%" px="md" wrap="nowrap">
           <Burger opened={isMenuOpen} onClick={menu.toggle} hiddenFrom="sm" size="sm" aria-label="Menu" />
-          <Title order={4} component="p" flex={1}>
+          <Title order={4} component="p" flex={1} visibleFrom="sm">
             {shop?.name}
           </Title>
+          <Shortcuts pages={allowed} />
           <Text size="sm" c="dimmed" visibleFrom="sm">
             {me.data.name}
           </Text>
           <Button
             variant="default"
             size="xs"
+            flex="none"
+            ml="auto"
             onClick={() => client.endSession().then(() => location.reload(), reportFailure)}
           >
             Sign out

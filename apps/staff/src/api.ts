@@ -20,6 +20,12 @@ function onSessionEnd(): void {
 }
 
 /** For the failure of an action that has no form to show it in. */
-export function reportFailure(error: unknown): void {
-  notifications.show({ color: 'red', role: 'alert', message: toFailure(error).message, autoClose: 10_000 });
+export function reportFailure(error: unknown, title?: string): void {
+  notifications.show({
+    color: 'red',
+    role: 'alert',
+    title,
+    message: toFailure(error).message,
+    autoClose: 10_000,
+  });
 }

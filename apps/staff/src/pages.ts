@@ -1,4 +1,14 @@
-import { IdCard, KeyRound, ListChecks, MessageSquareWarning } from 'lucide-react';
+import {
+  IdCard,
+  KeyRound,
+  ListChecks,
+  MessageSquareWarning,
+  Printer,
+  ScanBarcode,
+  Search,
+  Shirt,
+  Store,
+} from 'lucide-react';
 import { lazy } from 'react';
 import type { Page } from './page';
 
@@ -9,6 +19,33 @@ export const pages: Page[] = [
     component: lazy(() => import('./floor/QueuePage')),
     menu: { group: 'Floor', label: 'Queue', icon: ListChecks, key: 'q' },
   },
+  {
+    path: '/runs',
+    component: lazy(() => import('./floor/RunsPage')),
+    menu: { group: 'Floor', label: 'Print runs', icon: Printer, key: 'r' },
+  },
+  { path: '/runs/:id', component: lazy(() => import('./floor/RunPage')) },
+  {
+    path: '/scan',
+    component: lazy(() => import('./floor/ScanPage')),
+    menu: { group: 'Floor', label: 'Scan', icon: ScanBarcode, key: 's' },
+  },
+  {
+    path: '/blanks',
+    component: lazy(() => import('./floor/BlanksPage')),
+    menu: { group: 'Floor', label: 'Blanks', icon: Shirt, key: 'b' },
+  },
+  {
+    path: '/pickup',
+    component: lazy(() => import('./floor/PickupPage')),
+    menu: { group: 'Floor', label: 'Pickup counter', icon: Store, key: 'p' },
+  },
+  {
+    path: '/orders',
+    component: lazy(() => import('./floor/OrdersPage')),
+    menu: { group: 'Floor', label: 'Orders', icon: Search, key: 'o' },
+  },
+  { path: '/orders/:id', component: lazy(() => import('./floor/OrderPage')) },
   {
     path: '/problems',
     component: lazy(() => import('./problems/ProblemsPage')),

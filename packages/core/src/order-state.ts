@@ -57,6 +57,11 @@ export function canAdvance(fulfillment: Fulfillment, from: ItemState, to: ItemSt
   return path.includes(from) && path.indexOf(to) > path.indexOf(from);
 }
 
+/** An item on the printer is past holding until it comes off. */
+export const canHold = (state: ItemState): boolean => ['queued', 'printed', 'packed', 'held'].includes(state);
+
+export const canReprint = (state: ItemState): boolean => !['queued', 'held', 'cancelled'].includes(state);
+
 /** The status that an order's items imply. A shipped order completes later, on delivery. */
 export function orderStatusOf(fulfillment: Fulfillment, states: readonly ItemState[]): OrderStatus {
   const live = states.filter((state) => state !== 'cancelled');

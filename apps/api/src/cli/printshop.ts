@@ -32,6 +32,13 @@ program
   .option('--replace', 'overwrite the shop that is there')
   .action(async (file, options) => (await import('./restore')).restore(file, options));
 
+program
+  .command('hotfolder [folder]')
+  .description("on the printer's computer, write finished print runs into a folder for each finish")
+  .option('--finish <ids...>', 'take only these finishes')
+  .option('--once', 'fetch what is waiting, then exit')
+  .action(async (folder = 'hotfolder', options) => (await import('./hotfolder')).hotfolder(folder, options));
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetUpError || error instanceof ApiError ? error.message : error);
   process.exit(1);

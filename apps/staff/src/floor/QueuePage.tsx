@@ -1,118 +1,123 @@
-import {
-  Alert,
-  Badge,
-  Button,
-  Group,
-  Pagination,
-  Paper,
-  Skeleton,
-  Stack,
-  Text,
-  TextInput,
-  Title,
-} from '@mantine/core';
-import { formatAddress, type OrderItem, PAGE_SIZE, type QueuedOrder } from '@printshop/contract';
-import { ITEM_PATH, ITEM_STATE_LABELS, type ItemState } from '@printshop/core';
-import { Download } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
-import { client, reportFailure, useAction, useQuery } from '../api';
-import { saveFile } from '../parts/save-file';
-import { Thumb } from '../parts/Thumb';
+import { Button, Group, NativeSelect, Tabs, Text } from '@mantine/core';
+import { QUEUE_PAGE_SIZE, QUEUE_VIEWS, type QueueView, type Reply } from '@printshop/contract';
+import { FULFILLMENTS } from '@printshop/core';
+import { ListChecks, Truck } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useQuery } from '../api';
+import { Empty } from '../parts/Empty';
+import { countOf } from '../parts/format';
+import { Loaded } from '../parts/Loaded';
+import { PageHeader } from '../parts/PageHeader';
+import { Pager } from '../parts/Pager';
+import { Tag } from '../parts/Tag';
+import { useKeys } from '../parts/use-keys';
+import { FinishSelect } from './FinishSelect';
+import { LIVE } from './live';
+import { OrderTable } from './OrderTable';
+import { SearchField } from './SearchField';
+import { STAGE_LABELS } from './status';
+import { useUrlState } from './use-url-state';
 
-function PrintFileButton({ item, name }: { item: OrderItem; name: string }): ReactElement {
-  const [isWaiting, setWaiting] = useState(false);
-  async function download(): Promise<void> {
-    setWaiting(true);
-    const file = await client.call('getPrintFile', { id: item.id });
-    if (file.size > 0) return saveFile(file, name);
-    await new Promise((resolve) => setTimeout(resolve, 700));
-    return download();
-  }
-  return (
-    <Button
-      size="xs"
-      variant="default"
-      leftSection={<Download size={14} />}
-      loading={isWaiting}
-      onClick={() =>
-        download()
-          .catch(reportFailure)
-          .finally(() => setWaiting(false))
-      }
-    >
-      Print file
-    </Button>
-  );
-}
+const VIEW_LABELS: Record<QueueView, string> = { all: 'All', ...STAGE_LABELS, late: 'Late' };
+const URGENT_MINUTES = 60;
 
-function QueuedOrderCard({ order }: { order: QueuedOrder }): ReactElement {
-  const [move] = useAction('transitionItems');
-  const [tracking, setTracking] = useState('');
-  const path = ITEM_PATH[order.fulfillment];
-  const advance = (item: OrderItem, state: ItemState) =>
-    move({ itemIds: [item.id], state, trackingNumber: tracking || undefined }).catch(reportFailure);
+function CarrierClock({ queue: { carrier, now } }: { queue: Reply<'listQueue'> }): ReactElement {
+  const minutes = Math.ceil((Date.parse(carrier.at) - Date.parse(now)) / 60_000);
+  const left = minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  const isUrgent = minutes <= URGENT_MINUTES && carrier.dueOrders > 0;
   return (
-    <Paper component="section" aria-label={`Order ${order.number}`} withBorder p="sm">
-      <Stack gap="xs">
-        <Group>
-          <Text fw={700}>{order.number}</Text>
-          <Text size="sm" flex={1}>
-            {order.customerName} · {order.address ? formatAddress(order.address) : 'Pickup'} · due{' '}
-            {order.shipDate}
-          </Text>
-          {order.priority && <Badge color="#FFD83D">VIP</Badge>}
-          {order.address && (
-            <TextInput
-              size="xs"
-              aria-label="Tracking number"
-              placeholder="Tracking number"
-              value={tracking}
-              onChange={(event) => setTracking(event.target.value)}
-            />
-          )}
-        </Group>
-        {order.items.map((item, index) => (
-          <Group key={item.id} gap="xs">
-            <Thumb url={item.thumbUrl} />
-            <Text size="sm" flex={1}>
-              {item.quantity} × {item.title} · {item.detail}
-            </Text>
-            <Badge variant="default">{ITEM_STATE_LABELS[item.state]}</Badge>
-            {item.kind === 'transfer' && (
-              <PrintFileButton item={item} name={`${order.number}-${index + 1}.png`} />
-            )}
-            {path.slice(path.indexOf(item.state) + 1).map((state) => (
-              <Button key={state} size="xs" variant="default" onClick={() => advance(item, state)}>
-                {ITEM_STATE_LABELS[state]}
-              </Button>
-            ))}
-          </Group>
-        ))}
-      </Stack>
-    </Paper>
+    <Group gap={6} wrap="nowrap" c={isUrgent ? 'var(--mantine-color-error)' : undefined}>
+      <Truck size={16} />
+      <Text size="sm">
+        Carrier in <b>{left}</b> · {countOf(carrier.dueOrders, 'parcel')} to go
+      </Text>
+    </Group>
   );
 }
 
 export default function QueuePage(): ReactElement {
-  const [page, setPage] = useState(1);
-  const { data, error } = useQuery('listQueue', { page }, { pollingInterval: 5000 });
+  const [url, change] = useUrlState();
+  const view = QUEUE_VIEWS.find((name) => name === url.view) ?? 'all';
+  const fulfillment = FULFILLMENTS.find((name) => name === url.fulfillment);
+  const { q, finishId } = url;
+  const page = Number(url.page) || 1;
+  const queue = useQuery('listQueue', { page, view, q, finishId, fulfillment }, LIVE);
+  const turn = (by: number) =>
+    change({ view: QUEUE_VIEWS.at((QUEUE_VIEWS.indexOf(view) + by) % QUEUE_VIEWS.length) ?? '' });
+  useKeys({ '[': () => turn(-1), ']': () => turn(1) });
+  const isFiltered = Boolean(q || finishId || fulfillment || view !== 'all' || page > 1);
+
   return (
-    <Stack>
-      <Title order={1} size="h2">
-        Queue
-      </Title>
-      {error && <Alert color="red">{error.message}</Alert>}
-      {!data && <Skeleton height={120} />}
-      {data?.total === 0 && <Text c="dimmed">Nothing is waiting.</Text>}
-      {data?.items.map((order) => (
-        <QueuedOrderCard key={order.id} order={order} />
-      ))}
-      <Pagination
-        total={Math.ceil((data?.total ?? 0) / PAGE_SIZE)}
-        value={page}
-        onChange={setPage}
-        hideWithOnePage
-      />
-    </Stack>
+    <>
+      <PageHeader title="Queue" note={queue.data && <CarrierClock queue={queue.data} />}>
+        <SearchField label="Filter" width={170} value={q ?? ''} onSearch={(typed) => change({ q: typed })} />
+        <FinishSelect value={finishId ?? ''} onChange={(id) => change({ finishId: id })} />
+        <NativeSelect
+          size="xs"
+          aria-label="Delivery"
+          value={fulfillment ?? ''}
+          onChange={({ target }) => change({ fulfillment: target.value })}
+          data={[
+            { value: '', label: 'Any delivery' },
+            { value: 'ship', label: 'Shipping' },
+            { value: 'pickup', label: 'Pickup' },
+          ]}
+        />
+      </PageHeader>
+      <Tabs value={view} onChange={(name) => change({ view: name ?? '' })}>
+        <Tabs.List mb="sm">
+          {QUEUE_VIEWS.map((name) => {
+            const count = queue.data?.counts[name] ?? 0;
+            return (
+              <Tabs.Tab
+                key={name}
+                value={name}
+                px="sm"
+                py={8}
+                rightSection={<Tag tone={name === 'late' && count > 0 ? 'error' : 'quiet'}>{count}</Tag>}
+              >
+                {VIEW_LABELS[name]}
+              </Tabs.Tab>
+            );
+          })}
+        </Tabs.List>
+        <Tabs.Panel value={view}>
+          <Loaded query={queue}>
+            {({ items, total, today }) => (
+              <>
+                {items.length > 0 ? (
+                  <OrderTable key={view} orders={items} today={today} isStale={!queue.currentData} />
+                ) : (
+                  <Empty
+                    icon={ListChecks}
+                    message={
+                      isFiltered
+                        ? 'No order is waiting here.'
+                        : 'All clear. Paid orders appear here by themselves.'
+                    }
+                  >
+                    {isFiltered && (
+                      <Button
+                        variant="default"
+                        size="xs"
+                        onClick={() => change({ view: '', q: '', finishId: '', fulfillment: '' })}
+                      >
+                        Show the whole queue
+                      </Button>
+                    )}
+                  </Empty>
+                )}
+                <Pager
+                  total={total}
+                  page={page}
+                  pageSize={QUEUE_PAGE_SIZE}
+                  onChange={(to) => change({ page: String(to) })}
+                />
+              </>
+            )}
+          </Loaded>
+        </Tabs.Panel>
+      </Tabs>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import type { PostalAddress, ShippingRate } from '@printshop/contract';
 import { FULFILLMENTS, ITEM_STATES, ORDER_STATUSES } from '@printshop/core';
-import { sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -16,7 +16,12 @@ import {
 } from 'drizzle-orm/pg-core';
 import { cents, moment, primaryId } from '../columns';
 import type { SaleLine } from '../sale';
+import { wordsOf } from '../search-words';
 import { users } from './users';
+
+/** What staff search an order by, besides its customer. */
+export const orderWords = (order: Record<'poNumber' | 'address', SQLWrapper>): SQL =>
+  wordsOf(order.poNumber, sql`${order.address}->>'name'`);
 
 export const orders = pgTable(
   'orders',
@@ -54,6 +59,7 @@ export const orders = pgTable(
   (order) => [
     index().on(order.userId, order.createdAt, order.number),
     index().on(order.status, order.shipDate),
+    index('orders_by_words').using('gin', orderWords(order)),
     check(
       'totals_add_up',
       sql`${order.totalCents} >= 0 and ${order.totalCents} = ${order.subtotalCents} - ${order.discountCents} + ${order.handlingCents} + ${order.shippingCents} + ${order.taxCents} - ${order.creditAppliedCents}`,
@@ -75,7 +81,7 @@ export const orderItems = pgTable(
     state: text({ enum: ITEM_STATES }).notNull(),
     trackingNumber: text(),
   },
-  (table) => [index().on(table.orderId), index().on(table.state)],
+  (table) => [index().on(table.orderId), index().on(table.state), index().on(table.trackingNumber)],
 );
 
 export const itemEvents = pgTable(

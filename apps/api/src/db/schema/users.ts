@@ -1,17 +1,27 @@
 import type { PostalAddress } from '@printshop/contract';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment, primaryId } from '../columns';
+import { wordsOf } from '../search-words';
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  name: text().notNull(),
-  businessName: text(),
-  phone: text(),
-  analyticsOptOut: boolean().notNull().default(false),
-  createdAt: createdAt(),
-});
+/** What staff search a customer by. */
+export const userWords = (user: Record<'name' | 'businessName' | 'email', SQLWrapper>): SQL =>
+  wordsOf(user.name, user.businessName, user.email);
+
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    name: text().notNull(),
+    businessName: text(),
+    phone: text(),
+    analyticsOptOut: boolean().notNull().default(false),
+    createdAt: createdAt(),
+  },
+  (user) => [index('users_by_words').using('gin', userWords(user))],
+);
 
 /** The owner of a row that goes when the account does. */
 export const ownerId = () =>

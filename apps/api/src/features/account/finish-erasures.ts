@@ -4,6 +4,7 @@ import { erasures } from '../../db/schema/account';
 import type { Shop } from '../../shop';
 import { deleteLibrary, purgeArtwork } from '../artwork';
 import { anonymizeOrder, completeShippedOrder, finishedAmong } from '../orders';
+import { purgeProduction } from '../production';
 import { purgeLabels } from '../shipping';
 
 const BATCH = 200;
@@ -44,5 +45,6 @@ export async function finishErasures(shop: Shop): Promise<void> {
   const failures: unknown[] = [];
   for (const erasure of await shop.db.select().from(erasures))
     await erase(shop, erasure).catch((error) => failures.push(error));
+  await purgeProduction(shop);
   if (failures.length > 0) throw new AggregateError(failures, 'Some deleted accounts could not be cleared');
 }

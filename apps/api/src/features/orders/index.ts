@@ -1,7 +1,8 @@
 export { anonymizeOrder, finishErasuresJob, finishedAmong } from './anonymize-orders';
 export { completeShippedOrder } from './complete-order';
+export { replaceLine, takeBackMove } from './correct-items';
 export { createOrder } from './create-order';
 export { listOrders } from './list-orders';
-export { type ItemMove, lockItems, moveItems } from './move-items';
+export { type ItemMove, type LockedItem, lockItems, moveItems } from './move-items';
 export { type OrderRow, readOrder, withItems } from './read-orders';
 export { readRefunds } from './read-refunds';

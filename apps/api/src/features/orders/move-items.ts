@@ -40,6 +40,20 @@ export async function lockItems(tx: Tx, itemIds: string[]): Promise<LockedItem[]
   return locked;
 }
 
+/** Stores and returns the status that an order's items now imply. */
+export async function refreshStatus(tx: Tx, order: OrderRow): Promise<OrderRow['status']> {
+  const items = await tx
+    .select({ state: orderItems.state })
+    .from(orderItems)
+    .where(eq(orderItems.orderId, order.id));
+  const status = orderStatusOf(
+    order.fulfillment,
+    items.map((item) => item.state),
+  );
+  if (status !== order.status) await tx.update(orders).set({ status }).where(eq(orders.id, order.id));
+  return status;
+}
+
 /** Records a move that the caller has judged right, and brings each order's status and its customer up to date. */
 export async function moveItems(shop: Shop, tx: Tx, locked: LockedItem[], move: ItemMove): Promise<void> {
   if (locked.length === 0) return;
@@ -49,15 +63,7 @@ export async function moveItems(shop: Shop, tx: Tx, locked: LockedItem[], move: 
   await tx.insert(itemEvents).values(ids.map((itemId) => ({ itemId, state: move.state, at })));
 
   for (const order of new Map(locked.map((entry) => [entry.order.id, entry.order])).values()) {
-    const items = await tx
-      .select({ state: orderItems.state })
-      .from(orderItems)
-      .where(eq(orderItems.orderId, order.id));
-    const status = orderStatusOf(
-      order.fulfillment,
-      items.map((item) => item.state),
-    );
-    if (status !== order.status) await tx.update(orders).set({ status }).where(eq(orders.id, order.id));
+    const status = await refreshStatus(tx, order);
     if (status === 'completed') await earnCashback(shop, tx, order);
     await eraseIfOwnerless(shop, tx, { ...order, status });
     await announceProgress(shop, tx, { ...order, status }, move);

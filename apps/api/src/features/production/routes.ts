@@ -1,16 +1,63 @@
-import { type Handler, handle } from '../../http/handle';
+import { type Handler, handle, OK } from '../../http/handle';
 import { work } from '../../jobs/work';
+import { buyLabel } from '../shipping';
+import { claimRun, createRun, printRunJob, resendRun, stopRun } from './change-run';
+import { readFloorOrder } from './floor-orders';
+import { holdItems, releaseItems } from './hold-items';
+import { listNeededBlanks, markBlanks, purchaseCsv } from './list-blanks';
 import { listQueue } from './list-queue';
+import { makeRun } from './make-run';
 import { makePrintFile, printFileJob, sendPrintFile } from './print-file';
-import { transitionItems } from './transition-items';
+import { purgeProduction, purgeProductionJob } from './purge-production';
+import { listRuns, listUnfetchedRuns, listWaitingFinishes, readRun } from './read-runs';
+import { refundOrderItems } from './refund-order-items';
+import { listHeldItems, replaceHeldArtwork } from './replace-artwork';
+import { reprintItems } from './reprint-items';
+import { searchOrders } from './search-orders';
+import { transitionItems, undoMove } from './transition-items';
+
+const asList = <Item>(items: Item[]) => ({ items, total: items.length });
+const ok = () => OK;
 
 export const handlers: Handler[] = [
-  handle('listQueue', (shop, { input }) => listQueue(shop, input.page)),
-  handle('transitionItems', async (shop, { input }) => {
-    const items = await transitionItems(shop, input);
-    return { items, total: items.length };
-  }),
+  handle('listQueue', (shop, { input }) => listQueue(shop, input)),
+  handle('searchOrders', (shop, { input }) => searchOrders(shop, input)),
+  handle('getFloorOrder', (shop, { input }) => readFloorOrder(shop, input.id)),
+
+  handle('transitionItems', (shop, { input }) => transitionItems(shop, input).then(asList)),
+  handle('undoMove', (shop, { input }) => undoMove(shop, input).then(ok)),
+  handle('reprintItems', (shop, { input }) => reprintItems(shop, input).then(ok)),
   handle('getPrintFile', (shop, { input, reply }) => sendPrintFile(shop, input.id, reply)),
+  handle('shipWithLabel', async (shop, { input: { id, itemIds } }) => {
+    const { trackingNumber } = await buyLabel(shop, id, itemIds);
+    await transitionItems(shop, { itemIds, state: 'shipped', trackingNumber });
+    return readFloorOrder(shop, id);
+  }),
+  handle('refundOrderItems', (shop, { input }) => refundOrderItems(shop, input).then(asList)),
+
+  handle('holdItems', (shop, { input }) => holdItems(shop, input).then(ok)),
+  handle('releaseItems', (shop, { input }) => releaseItems(shop, input.itemIds).then(ok)),
+  handle('listHeldItems', (shop, { userId, input }) => listHeldItems(shop, userId, input.id).then(asList)),
+  handle('replaceHeldArtwork', (shop, { userId, input }) => replaceHeldArtwork(shop, userId, input).then(ok)),
+
+  handle('listNeededBlanks', (shop, { input }) => listNeededBlanks(shop, input.list).then(asList)),
+  handle('markBlanks', (shop, { input }) => markBlanks(shop, input).then(ok)),
+  handle('getPurchaseFile', async (shop, { reply }) =>
+    reply.type('text/csv; charset=utf-8').send(await purchaseCsv(shop)),
+  ),
+
+  handle('listWaitingFinishes', (shop) => listWaitingFinishes(shop).then(asList)),
+  handle('createPrintRun', async (shop, { input }) => readRun(shop, await createRun(shop, input))),
+  handle('listPrintRuns', (shop, { input }) => listRuns(shop, input.page)),
+  handle('getPrintRun', (shop, { input }) => readRun(shop, input.id)),
+  handle('stopPrintRun', (shop, { input }) => stopRun(shop, input.id).then(ok)),
+  handle('listUnfetchedRuns', (shop) => listUnfetchedRuns(shop).then(asList)),
+  handle('claimPrintRun', (shop, { input }) => claimRun(shop, input).then(ok)),
+  handle('resendPrintRun', (shop, { input }) => resendRun(shop, input.id).then(ok)),
 ];
 
-export const workers = [work(printFileJob, makePrintFile)];
+export const workers = [
+  work(printFileJob, makePrintFile),
+  work(printRunJob, makeRun),
+  work(purgeProductionJob, purgeProduction),
+];

@@ -3,6 +3,7 @@ import { formatCents, ITEM_PATH, ITEM_STATE_LABELS } from '@printshop/core';
 import type { ReactElement } from 'react';
 import { formatMoment } from '../../data/format';
 import { Box, Card, Divider, Text, Thumb, type Tone } from '../../ui';
+import { HeldItemNotice } from '../../widgets/HeldItemNotice';
 import { ReorderButton } from '../../widgets/ReorderButton';
 
 const OFF_PATH_TONES: Record<string, Tone> = { held: 'warning', cancelled: 'error' };
@@ -63,6 +64,7 @@ export function OrderItemCard({ item, order }: { item: OrderItem; order: Order }
           {formatCents(item.totalCents)}
         </Text>
       </Box>
+      <HeldItemNotice item={item} />
       <Divider />
       <Timeline item={item} order={order} />
       {hasSiblings && (

@@ -1,0 +1,1 @@
+export { purgeProduction } from './purge-production';

@@ -1,0 +1,153 @@
+import { Anchor, Checkbox, Group, Paper, SegmentedControl, Table, Text } from '@mantine/core';
+import { BLANK_LISTS, type BlankList, type NeededBlank } from '@printshop/contract';
+import { sum } from '@printshop/core';
+import { Shirt } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { client, useAction, useQuery } from '../api';
+import { Empty } from '../parts/Empty';
+import { countOf, formatShopDay } from '../parts/format';
+import { KeyButton } from '../parts/KeyButton';
+import { Loaded } from '../parts/Loaded';
+import { PageHeader } from '../parts/PageHeader';
+import { saveFile } from '../parts/save-file';
+import { Thumb } from '../parts/Thumb';
+import { useKeys } from '../parts/use-keys';
+import { printBlankList } from './papers/print-papers';
+import { offerUndo } from './undo';
+import { useRows } from './use-rows';
+import { useUrlState } from './use-url-state';
+
+const WORDS: Record<BlankList, { title: string; done: string; empty: string }> = {
+  pick: { title: 'Pick list', done: 'picked', empty: 'No blanks are waiting to be picked.' },
+  purchase: { title: 'Purchase list', done: 'ordered', empty: 'Nothing needs to be bought from a supplier.' },
+};
+
+function BlankTable({ list, blanks }: { list: BlankList; blanks: NeededBlank[] }): ReactElement {
+  const { title, done } = WORDS[list];
+  const [mark] = useAction('markBlanks');
+  const listed = blanks.map((blank) => ({ ...blank, id: blank.sku }));
+  const rows = useRows(listed);
+  const chosen = rows.selected.length > 0 ? rows.selected : listed;
+  async function markChosen(): Promise<void> {
+    const itemIds = chosen.flatMap((blank) => blank.orders.map((order) => order.itemId));
+    await mark({ itemIds, list, isDone: true });
+    offerUndo(`${countOf(chosen.length, 'SKU')} marked ${done}.`, () =>
+      mark({ itemIds, list, isDone: false }),
+    );
+  }
+  return (
+    <Paper withBorder>
+      <Group role="toolbar" aria-label="Actions" className="action-bar" gap={6} p={8}>
+        <Text size="xs" fw={600} miw={84} pl={4}>
+          {rows.selected.length > 0 ? `${chosen.length} selected` : 'Whole list'}
+        </Text>
+        <KeyButton shortcut="p" variant="filled" onPress={() => printBlankList(title, chosen)}>
+          Print
+        </KeyButton>
+        <KeyButton shortcut="m" onPress={markChosen}>
+          Mark {done}
+        </KeyButton>
+        {list === 'purchase' && (
+          <KeyButton
+            shortcut="d"
+            onPress={async () => saveFile(await client.call('getPurchaseFile'), 'purchase-list.csv')}
+          >
+            Download all as CSV
+          </KeyButton>
+        )}
+      </Group>
+      <Table.ScrollContainer minWidth={800} type="native">
+        <Table verticalSpacing={4} aria-label={title}>
+          <Table.Thead fz="xs" c="dimmed">
+            <Table.Tr>
+              <Table.Th w={40}>
+                <Checkbox
+                  size="xs"
+                  aria-label="Select all"
+                  checked={rows.isAllSelected}
+                  onChange={rows.toggleAll}
+                />
+              </Table.Th>
+              {['Count', 'Blank', 'SKU', 'First due', 'Orders'].map((heading) => (
+                <Table.Th key={heading}>{heading}</Table.Th>
+              ))}
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {listed.map((blank) => (
+              <Table.Tr key={blank.sku} {...rows.rowProps(blank)}>
+                <Table.Td>
+                  <Checkbox
+                    size="xs"
+                    aria-label={`Select ${blank.sku}`}
+                    checked={rows.isSelected(blank)}
+                    onChange={() => rows.toggle(blank)}
+                  />
+                </Table.Td>
+                <Table.Td fw={700}>{blank.quantity}</Table.Td>
+                <Table.Td>
+                  <Group gap="xs" wrap="nowrap">
+                    <Thumb url={blank.thumbUrl} size={32} />
+                    <span>
+                      {blank.title} · <b>{blank.detail}</b>
+                    </span>
+                  </Group>
+                </Table.Td>
+                <Table.Td>{blank.sku}</Table.Td>
+                <Table.Td>{formatShopDay(blank.shipDate)}</Table.Td>
+                <Table.Td maw={260}>
+                  <Group gap="0 10px">
+                    {blank.orders.map(({ itemId, number, quantity }) => (
+                      <Anchor key={itemId} component={Link} to={`/orders/${number}`} size="sm" c="inherit">
+                        {number} ×{quantity}
+                      </Anchor>
+                    ))}
+                  </Group>
+                </Table.Td>
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Table.ScrollContainer>
+    </Paper>
+  );
+}
+
+export default function BlanksPage(): ReactElement {
+  const [url, change] = useUrlState();
+  const list = url.list === 'purchase' ? 'purchase' : 'pick';
+  // Not polled: what is marked must be what was printed, without orders that came in since.
+  const query = useQuery('listNeededBlanks', { list }, { refetchOnMountOrArgChange: true });
+  const blanks = query.currentData?.items;
+  const turn = (): void => change({ list: list === 'pick' ? 'purchase' : 'pick' });
+  useKeys({ '[': turn, ']': turn });
+  return (
+    <>
+      <PageHeader
+        title={WORDS[list].title}
+        note={
+          blanks &&
+          `${countOf(sum(blanks.map((blank) => blank.quantity)), 'blank')} in ${countOf(blanks.length, 'SKU')}`
+        }
+      >
+        <SegmentedControl
+          size="xs"
+          aria-label="List"
+          value={list}
+          onChange={turn}
+          data={BLANK_LISTS.map((value) => ({ value, label: WORDS[value].title }))}
+        />
+      </PageHeader>
+      <Loaded query={{ ...query, data: blanks }}>
+        {(shown) =>
+          shown.length > 0 ? (
+            <BlankTable key={list} list={list} blanks={shown} />
+          ) : (
+            <Empty icon={Shirt} message={WORDS[list].empty} />
+          )
+        }
+      </Loaded>
+    </>
+  );
+}

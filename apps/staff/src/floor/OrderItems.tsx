@@ -1,0 +1,169 @@
+import { Anchor, Checkbox, Group, Paper, Table, Text } from '@mantine/core';
+import type { FloorItem, FloorOrder } from '@printshop/contract';
+import { canAdvance, canReprint, formatCents, ITEM_STATE_LABELS } from '@printshop/core';
+import { Download, Undo2 } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { Link } from 'react-router';
+import { client, useAction } from '../api';
+import { formatMoment } from '../parts/format';
+import { KeyButton } from '../parts/KeyButton';
+import { saveFile } from '../parts/save-file';
+import { Thumb } from '../parts/Thumb';
+import { RefundDialog, ReprintDialog, TrackingDialog } from './dialogs';
+import { OrderActions } from './OrderActions';
+import { ItemTag } from './status';
+import { idsOf, itemsReadyFor, useMoves } from './use-moves';
+import { useRows } from './use-rows';
+
+const PRINT_FILE_POLL_MS = 700;
+
+async function downloadPrintFile(item: FloorItem, name: string): Promise<void> {
+  const file = await client.call('getPrintFile', { id: item.id });
+  if (file.size > 0) return saveFile(file, name);
+  await new Promise((resolve) => setTimeout(resolve, PRINT_FILE_POLL_MS));
+  return downloadPrintFile(item, name);
+}
+
+function UndoButton({ item: { id, state, run } }: { item: FloorItem }): ReactElement | null {
+  const [undo] = useAction('undoMove');
+  if (state === 'queued' || state === 'held' || state === 'cancelled' || (state === 'printing' && run))
+    return null;
+  return (
+    <KeyButton leftSection={<Undo2 size={14} />} onPress={() => undo({ itemIds: [id], state })}>
+      Undo
+    </KeyButton>
+  );
+}
+
+function History({ item: { timeline, run, hold, trackingNumber } }: { item: FloorItem }): ReactElement {
+  const steps = timeline.flatMap(({ state, at }) =>
+    state === 'placed' ? [] : `${ITEM_STATE_LABELS[state]} ${formatMoment(at)}`,
+  );
+  return (
+    <>
+      <Text size="xs" c="dimmed">
+        {run && (
+          <Anchor component={Link} to={`/runs/${run.id}`} inherit underline="always" mr={6}>
+            Run {run.number}
+          </Anchor>
+        )}
+        {[...steps, trackingNumber].filter(Boolean).join(' · ')}
+      </Text>
+      {hold && <Text size="xs" c="var(--warning)">{`“${hold.message}”`}</Text>}
+      {hold?.answeredAt && (
+        <Text size="xs" fw={600} c="var(--measure)">
+          New artwork came {formatMoment(hold.answeredAt)}. Check it, then release.
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The actions apply to the selected items, or else to the whole order. */
+export function OrderItems({ order }: { order: FloorOrder }): ReactElement {
+  const rows = useRows(order.items);
+  const { move } = useMoves();
+  const [dialog, setDialog] = useState<{ Dialog: typeof RefundDialog; items: FloorItem[] }>();
+  const chosen = rows.selected.length > 0 ? rows.selected : order.items;
+  const narrowed = { ...order, items: chosen };
+  const refundedIds = order.refunds.flatMap((refund) => refund.itemIds);
+  const unprinted = itemsReadyFor(narrowed, 'printing');
+  const opener = (Dialog: typeof RefundDialog, suits: (item: FloorItem) => unknown) => {
+    const items = chosen.filter(suits);
+    return { disabled: items.length === 0, onPress: () => setDialog({ Dialog, items }) };
+  };
+
+  return (
+    <Paper withBorder>
+      <OrderActions
+        orders={[narrowed]}
+        maySkip
+        subject={rows.selected.length > 0 ? `${rows.selected.length} selected` : 'All items'}
+      >
+        {unprinted.length > 0 && (
+          <KeyButton shortcut="b" onPress={() => move(idsOf(unprinted), 'printing')}>
+            Printing by hand
+          </KeyButton>
+        )}
+        {order.fulfillment === 'ship' && (
+          <KeyButton
+            shortcut="n"
+            {...opener(TrackingDialog, ({ state }) => canAdvance('ship', state, 'shipped'))}
+          >
+            Enter tracking
+          </KeyButton>
+        )}
+        <KeyButton shortcut="i" {...opener(ReprintDialog, (item) => item.finishId && canReprint(item.state))}>
+          Reprint
+        </KeyButton>
+        <KeyButton
+          shortcut="m"
+          {...opener(RefundDialog, (item) => item.state !== 'cancelled' && !refundedIds.includes(item.id))}
+        >
+          Cancel or refund
+        </KeyButton>
+      </OrderActions>
+      <Table.ScrollContainer minWidth={760} type="native">
+        <Table verticalSpacing={8} aria-label="Items">
+          <Table.Tbody>
+            {order.items.map((item, index) => (
+              <Table.Tr key={item.id} {...rows.rowProps(item)}>
+                <Table.Td w={36}>
+                  <Checkbox
+                    size="xs"
+                    aria-label={`Select item ${index + 1}`}
+                    checked={rows.isSelected(item)}
+                    onChange={() => rows.toggle(item)}
+                  />
+                </Table.Td>
+                <Table.Td>
+                  <Group gap="sm" wrap="nowrap">
+                    <Thumb url={item.thumbUrl} size={64} />
+                    <div style={{ overflowWrap: 'anywhere' }}>
+                      <Text size="sm" fw={600}>
+                        {item.quantity} × {item.title}
+                      </Text>
+                      <Text size="sm">{[item.detail, item.sku].filter(Boolean).join(' · ')}</Text>
+                      <History item={item} />
+                    </div>
+                  </Group>
+                </Table.Td>
+                <Table.Td ta="right" w={90}>
+                  {formatCents(item.totalCents)}
+                  {refundedIds.includes(item.id) && (
+                    <Text size="xs" c="dimmed">
+                      Refunded
+                    </Text>
+                  )}
+                </Table.Td>
+                <Table.Td w={110}>
+                  <ItemTag item={item} />
+                </Table.Td>
+                <Table.Td w={240}>
+                  <Group gap={6} justify="flex-end" wrap="nowrap">
+                    <UndoButton item={item} />
+                    {item.finishId && (
+                      <KeyButton
+                        shortcut={item === rows.cursor ? 'd' : undefined}
+                        leftSection={<Download size={14} />}
+                        onPress={() =>
+                          downloadPrintFile(
+                            item,
+                            `${order.number}-${index + 1}-${item.finishId}-x${item.quantity}.png`,
+                          )
+                        }
+                      >
+                        Print file
+                      </KeyButton>
+                    )}
+                  </Group>
+                </Table.Td>
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Table.ScrollContainer>
+      {dialog && <dialog.Dialog items={dialog.items} onClose={() => setDialog(undefined)} />}
+    </Paper>
+  );
+}

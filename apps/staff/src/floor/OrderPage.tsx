@@ -1,0 +1,46 @@
+import { Grid, Group } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useParams } from 'react-router';
+import { useQuery } from '../api';
+import { formatShopDay } from '../parts/format';
+import { Loaded } from '../parts/Loaded';
+import { PageHeader } from '../parts/PageHeader';
+import { Tag } from '../parts/Tag';
+import { LIVE } from './live';
+import { OrderFacts } from './OrderFacts';
+import { OrderItems } from './OrderItems';
+import { OrderTag } from './status';
+
+export default function OrderPage(): ReactElement {
+  const { id = '' } = useParams();
+  const query = useQuery('getFloorOrder', { id }, LIVE);
+  // Never the previous scan's order, which the next key would act on.
+  const order = query.currentData;
+  return (
+    <>
+      <PageHeader
+        title={order ? `Order ${order.number}` : 'Order'}
+        note={
+          order && (
+            <Group gap={6}>
+              <OrderTag order={order} />
+              {order.priority && <Tag tone="vip">VIP</Tag>}
+              {order.isLate && <Tag tone="error">Late</Tag>}
+              Promised {formatShopDay(order.shipDate)}
+            </Group>
+          )
+        }
+      />
+      <Loaded query={{ ...query, data: order }}>
+        {(shown) => (
+          <Grid>
+            <Grid.Col span={12}>
+              <OrderItems key={shown.id} order={shown} />
+            </Grid.Col>
+            <OrderFacts order={shown} />
+          </Grid>
+        )}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { NeededBlank } from '@printshop/contract';
+import type { ReactElement } from 'react';
+import { formatMoment } from '../../parts/format';
+
+export function BlankSheet({ title, blanks }: { title: string; blanks: NeededBlank[] }): ReactElement {
+  return (
+    <article>
+      <header>
+        <h1>{title}</h1>
+        {formatMoment(new Date().toISOString())}
+      </header>
+      <table>
+        <thead>
+          <tr>
+            <th colSpan={2}>Count</th>
+            <th>Blank</th>
+            <th>SKU</th>
+            <th>Orders</th>
+          </tr>
+        </thead>
+        <tbody>
+          {blanks.map(({ sku, quantity, title: name, detail, orders }) => (
+            <tr key={sku}>
+              <td>
+                <span className="tick" />
+              </td>
+              <td className="figure">
+                <b>{quantity}</b>
+              </td>
+              <td>
+                {name} · <b>{detail}</b>
+              </td>
+              <td>{sku}</td>
+              <td>{orders.map((order) => `${order.number} ×${order.quantity}`).join(', ')}</td>
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </article>
+  );
+}

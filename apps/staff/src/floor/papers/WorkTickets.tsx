@@ -1,0 +1,70 @@
+import type { FloorOrder } from '@printshop/contract';
+import { sum } from '@printshop/core';
+import type { ReactElement } from 'react';
+import { countOf, formatShopDay } from '../../parts/format';
+import { describeDelivery } from '../status';
+import { Barcode } from './Barcode';
+import { pairedJobs } from './paired-jobs';
+
+interface Props {
+  order: FloorOrder;
+  /** Pressing instructions by finish. */
+  pressing: Map<string, string>;
+}
+
+/** One page for each paired job: what goes on which garments. */
+export function WorkTickets({ order, pressing }: Props): ReactElement[] {
+  return pairedJobs(order).map(({ garments, transfers }, index, jobs) => (
+    <article key={garments[0]?.id}>
+      <header>
+        <div>
+          <h1>
+            Work ticket {order.number}
+            {jobs.length > 1 && `, job ${index + 1} of ${jobs.length}`}
+          </h1>
+          {order.customerName} · {countOf(sum(garments.map((item) => item.quantity)), 'blank')} ·{' '}
+          {describeDelivery(order)} {formatShopDay(order.shipDate)}
+        </div>
+        <Barcode code={order.number} />
+      </header>
+      <div className="designs">
+        {transfers.map((item) => (
+          <figure key={item.id}>
+            {item.thumbUrl && <img className="picture" src={item.thumbUrl} alt="" />}
+            <figcaption>
+              <b>
+                {item.quantity} × {item.title}
+              </b>
+              <div>{item.detail}</div>
+              <small>{pressing.get(item.finishId ?? '')}</small>
+            </figcaption>
+          </figure>
+        ))}
+      </div>
+      <table>
+        <thead>
+          <tr>
+            <th colSpan={3}>Blank</th>
+            <th>SKU</th>
+            <th className="figure">Quantity</th>
+          </tr>
+        </thead>
+        <tbody>
+          {garments.map((item) => (
+            <tr key={item.id}>
+              <td width={24}>
+                <span className="tick" />
+              </td>
+              <td width={68}>{item.thumbUrl && <img className="picture" src={item.thumbUrl} alt="" />}</td>
+              <td>
+                {item.title} · <b>{item.detail}</b>
+              </td>
+              <td>{item.sku}</td>
+              <td className="figure">{item.quantity}</td>
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </article>
+  ));
+}
