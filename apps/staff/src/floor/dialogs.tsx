@@ -10,7 +10,7 @@ import {
 } from '@printshop/contract';
 import { formatCents, sum } from '@printshop/core';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useAction } from '../api';
 import { FormDialog } from '../parts/FormDialog';
 import { countOf } from '../parts/format';
@@ -138,11 +138,12 @@ export function RefundDialog({ items, onClose }: Props): ReactElement {
     resolver: zodResolver(refundTerms),
     defaultValues: { cancel: canCancel, to: 'card' as RefundTarget, reason: '' },
   });
+  const isCanceling = useWatch({ control: form.control, name: 'cancel' });
   const paidCents = sum(items.map((item) => item.totalCents - item.discountCents + item.taxCents));
   return (
     <FormDialog
       title={`Refund ${countOf(items.length, 'item')}`}
-      submitLabel={form.watch('cancel') ? 'Cancel and refund' : 'Refund'}
+      submitLabel={isCanceling ? 'Cancel and refund' : 'Refund'}
       form={form}
       onSubmit={(terms) => refund({ itemIds: idsOf(items), ...terms })}
       onClose={onClose}

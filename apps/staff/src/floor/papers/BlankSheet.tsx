@@ -2,12 +2,20 @@ import type { NeededBlank } from '@printshop/contract';
 import type { ReactElement } from 'react';
 import { formatMoment } from '../../parts/format';
 
-export function BlankSheet({ title, blanks }: { title: string; blanks: NeededBlank[] }): ReactElement {
+export function BlankSheet({
+  title,
+  at,
+  blanks,
+}: {
+  title: string;
+  at: string;
+  blanks: NeededBlank[];
+}): ReactElement {
   return (
     <article>
       <header>
         <h1>{title}</h1>
-        {formatMoment(new Date().toISOString())}
+        {formatMoment(at)}
       </header>
       <table>
         <thead>

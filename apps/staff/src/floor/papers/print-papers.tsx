@@ -45,4 +45,4 @@ export const printLabels = (orders: FloorOrder[]): Promise<void> =>
   );
 
 export const printBlankList = (title: string, blanks: NeededBlank[]): Promise<void> =>
-  printPapers([<BlankSheet key={title} title={title} blanks={blanks} />]);
+  printPapers([<BlankSheet key={title} title={title} at={new Date().toISOString()} blanks={blanks} />]);
