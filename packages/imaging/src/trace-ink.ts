@@ -5,8 +5,6 @@ import { openPicture } from './open-picture';
 /** Larger pictures are scaled down first. At this size a single inked pixel of any of them still shows. */
 const MAX_READ_PIXELS = 24_000_000;
 const MASK_CELLS = 400_000;
-/** The outline serves every width, so it is traced as if for a print of the usual size. */
-const CELLS_PER_IN = 60;
 
 /** One polygon round all of a picture's ink, so a design in several parts is cut out as one piece. */
 export async function traceInk(path: string): Promise<InkOutline> {
@@ -31,10 +29,6 @@ export async function traceInk(path: string): Promise<InkOutline> {
     const row = Math.floor(((y + 0.5) * rows) / height) * columns;
     for (let x = 0; x < width; x++) if (alpha[y * width + x]) mask[row + (columnOf[x] as number)] = 255;
   }
-  const [widthIn, heightIn] = [columns / CELLS_PER_IN, rows / CELLS_PER_IN];
-  const share = (value: number): number => Math.round(value * 1e6) / 1e6;
-  return traceOutline(mask, columns, rows, { widthIn, heightIn }).map(([x, y]) => [
-    share(x / widthIn),
-    share(y / heightIn),
-  ]);
+  const share = (cells: number, of: number): number => Math.round((cells / of) * 1e6) / 1e6;
+  return traceOutline(mask, columns, rows).map(([x, y]) => [share(x, columns), share(y, rows)]);
 }

@@ -1,25 +1,14 @@
-import { type Finding, MAX_QUANTITY, type TransferProduct } from '@printshop/contract';
+import { MAX_QUANTITY, type TransferProduct } from '@printshop/contract';
 import { formatSize } from '@printshop/core';
 import Copy from 'lucide-react-native/icons/copy';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Shirt from 'lucide-react-native/icons/shirt';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import type { QuickRows } from '../../data/quick-order';
 import { useDebounced } from '../../data/use-debounced';
-import {
-  Box,
-  Button,
-  Icon,
-  IconButton,
-  Notice,
-  NumberField,
-  Stepper,
-  Text,
-  Thumb,
-  useIsWide,
-} from '../../ui';
+import { Box, IconButton, Notice, NumberField, Stepper, Text, Thumb, useIsWide } from '../../ui';
+import { FindingRows } from '../../widgets/FindingRows';
 import { usePreflight } from '../../widgets/use-preflight';
 import type { TableRow } from './table-row';
 
@@ -43,12 +32,6 @@ export function DesignRow({ row, product, table, isFixingAll, onChecked, onPrese
   const isFixable = preflight.findings.some((finding) => finding.fix);
   useEffect(() => onChecked(id, isFixable), [onChecked, id, isFixable]);
   const name = design?.name ?? (problem ? 'Missing artwork' : 'Loading…');
-
-  async function fix(finding: Finding): Promise<void> {
-    const fixed = await preflight.applyFix(finding);
-    if (fixed)
-      table.edit([id], { widthIn: fixed.widthIn, ...(fixed.artwork && { artworkId: fixed.artwork.id }) });
-  }
 
   const fields = design && (
     <Box row gap={8} style={isWide && { width: 304 }}>
@@ -107,25 +90,14 @@ export function DesignRow({ row, product, table, isFixingAll, onChecked, onPrese
       </Box>
       {!isWide && fields}
       {problem !== null && <Notice tone="error" message={problem} />}
-      {preflight.findings.map((finding) => (
-        <Box key={finding.code} row gap={8}>
-          <Icon icon={TriangleAlert} tone="warning" size={16} />
-          <Text variant="caption" tone="warning" grow>
-            {finding.fix ? finding.title : `${finding.title}. ${finding.message}`}
-          </Text>
-          {finding.fix && (
-            <Button
-              kind="quiet"
-              label={finding.fix.label}
-              spokenAs={`${finding.fix.label}: ${name}`}
-              busy={preflight.fixing === finding.code}
-              disabled={isFixingAll}
-              onPress={() => fix(finding)}
-            />
-          )}
-        </Box>
-      ))}
-      {preflight.error && <Notice tone="error" message={preflight.error.message} />}
+      <FindingRows
+        preflight={preflight}
+        name={name}
+        disabled={isFixingAll}
+        onFixed={(fixed) =>
+          table.edit([id], { widthIn: fixed.widthIn, artworkId: fixed.artwork?.id ?? row.artworkId })
+        }
+      />
     </Box>
   );
 }

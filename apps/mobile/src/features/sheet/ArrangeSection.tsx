@@ -1,10 +1,11 @@
 import type { SheetCut } from '@printshop/contract';
 import { formatCents } from '@printshop/core';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useAction } from '../../data/api';
 import { countOf } from '../../data/format';
 import { CUT_NAMES, describePlan, pagesOf, useSheetPlans } from '../../data/sheet-jobs';
+import { useLatest } from '../../data/use-latest';
 import { Box, Button, Notice, Section, Tap, Text, toast } from '../../ui';
 import { itemsOf } from './pieces';
 import type { SheetEditor } from './use-sheet-editor';
@@ -18,10 +19,7 @@ export function ArrangeSection({ editor }: { editor: SheetEditor }): ReactElemen
   const { product, page, job } = editor;
   const plans = useSheetPlans(product.id, itemsOf(job.pages.flatMap((each) => each.placements)));
   const [fill, filling] = useAction('fillGangSheet');
-  const latest = useRef(editor);
-  useEffect(() => {
-    latest.current = editor;
-  });
+  const latest = useLatest(editor);
   const failed = [plans.tight, plans.straight].filter((state) => state.error);
 
   async function fillTheRest(): Promise<void> {

@@ -1,9 +1,12 @@
-import { MAX_SHEET_PIECES, type SheetItem } from '@printshop/contract';
+import { MAX_SHEET_PIECES, type SheetItem, type SheetPlacement } from '@printshop/contract';
 import { MAX_LENGTH_IN, MIN_WIDTH_IN } from '@printshop/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useLatest } from '../../data/use-latest';
 import { Box, Card, Divider, NumberField, Section, Stepper, Text, Thumb } from '../../ui';
 import { AddDesigns } from '../../widgets/AddDesigns';
+import { FindingRows } from '../../widgets/FindingRows';
 import { UploadProgress } from '../../widgets/UploadProgress';
+import { type Fixed, usePreflight } from '../../widgets/use-preflight';
 import { isCopyOf, itemsOf, type Piece, placeCopies, resizedTo } from './pieces';
 import type { SheetEditor } from './use-sheet-editor';
 
@@ -69,6 +72,17 @@ function DesignRow({
     });
     editor.change({ pages });
   });
+  const preflight = usePreflight({ ...item, finishId: editor.product.finishId });
+  // Clear margins cost nothing on a sheet, since only the ink is nested.
+  const findings = preflight.findings.filter(({ code }) => code !== 'margins');
+  const latest = useLatest(editor);
+  function applyFixed({ artwork, widthIn: fixedIn }: Fixed): void {
+    if (!artwork) return setWidth(fixedIn);
+    const { job, change } = latest.current;
+    const swap = (each: SheetPlacement): SheetPlacement =>
+      isCopyOf(each, item) ? { ...each, artworkId: artwork.id, widthIn: fixedIn } : each;
+    change({ pages: job.pages.map((page) => ({ ...page, placements: page.placements.map(swap) })) });
+  }
   return (
     <Box gap={8}>
       <Box row gap={8}>
@@ -99,6 +113,7 @@ function DesignRow({
           onChange={setCopies}
         />
       </Box>
+      <FindingRows preflight={{ ...preflight, findings }} name={design.name} onFixed={applyFixed} />
     </Box>
   );
 }
