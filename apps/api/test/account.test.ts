@@ -178,6 +178,17 @@ describe('deleting an account', () => {
     ]);
   });
 
+  test('twice at once deletes it once, and fails nothing', async () => {
+    const pat = await shop.customer();
+    const outcomes = await Promise.allSettled([1, 2].map(() => pat.call('deleteMe', { confirm: 'DELETE' })));
+    const codes = outcomes.map(({ reason }) => reason?.failure.code ?? 'ok').sort();
+    expect(codes).toEqual([
+      expect.stringMatching(/not_found|unauthenticated|ok/),
+      expect.stringMatching(/ok|unauthenticated/),
+    ]);
+    expect((await refusal(anotherDevice(pat))).code).toBe('wrong_credentials');
+  });
+
   test('waits for a payment that is still undecided', async () => {
     const pat = await shop.customer();
     await pat.addTransfer();

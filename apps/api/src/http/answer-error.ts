@@ -13,6 +13,9 @@ function describe(error: FastifyError, request: FastifyRequest): ErrorBody {
     request.log.warn({ err: error, route: request.routeOptions.url }, 'A provider failed');
     return { code: 'unavailable', message: "The payment service isn't answering. Try again in a minute." };
   }
+  // The account was deleted while this request was under way.
+  if ((error.cause as { constraint?: string } | undefined)?.constraint?.endsWith('_users_id_fk'))
+    return { code: 'not_found', message: 'That account was not found.' };
   if (error.statusCode === 413) return { code: 'too_large', message: 'That request is too large.' };
   // Fastify's own refusals: broken JSON, an unknown content type, a bad URL.
   if (
