@@ -28,6 +28,7 @@ CREATE TABLE "artworks" (
 	"print_key" text NOT NULL,
 	"preview_key" text NOT NULL,
 	"thumb_key" text NOT NULL,
+	"stored_bytes" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "artworks_userId_uploadId_unique" UNIQUE("user_id","upload_id")

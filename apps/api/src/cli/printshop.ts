@@ -27,6 +27,26 @@ program
   .action(async (options) => (await import('./worker')).worker(options));
 
 program
+  .command('doctor')
+  .description('try every setting and provider')
+  .action(async () => (await import('./doctor')).doctor());
+
+program
+  .command('staff')
+  .description('manage staff logins')
+  .command('add <email>')
+  .description('add a login and print its password')
+  .option('--name <name>', 'their name')
+  .option('--role <role>', 'operator or owner', 'operator')
+  .option('--reset', 'replace the password and authenticator of an existing login')
+  .action(async (email, options) => (await import('./staff-add')).staffAdd(email, options));
+
+program
+  .command('backup <file>')
+  .description('write the database and all files to one archive')
+  .action(async (file) => (await import('./backup')).backup(file));
+
+program
   .command('restore <file>')
   .description('load a backup into a shop that is not running')
   .option('--replace', 'overwrite the shop that is there')

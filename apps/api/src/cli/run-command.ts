@@ -59,10 +59,8 @@ export async function runCommand<Name extends keyof Commands>(
   const reply = await askRunningShop(config, name, input);
   if (reply) return (await follow(reply, report)) as never;
   const { commands } = await import('../commands/commands');
-  const { migrate } = await import('../db/migrate');
   const { withStores } = await import('./with-stores');
-  return (await withStores(config, async (stores) => {
-    await stores.db.transaction((tx) => migrate(tx));
-    return (commands[name] as UntypedCommand)({ ...stores, config }, input, report);
-  })) as never;
+  return (await withStores(config, (stores) =>
+    (commands[name] as UntypedCommand)({ ...stores, config }, input, report),
+  )) as never;
 }

@@ -37,9 +37,9 @@ export async function createServer(shop: Shop, handlers: Handler[]): Promise<Fas
     // While shutting down, a request on a connection that is still open is answered, not refused.
     return503OnClosing: false,
   });
+  server.setErrorHandler(answerError);
   await watchRequests(server, shop);
   if (shop.config.RATE_LIMITS === 'on') await limitFloods(server);
-  server.setErrorHandler(answerError);
   // Many clients send a JSON content type with no body on DELETE, and on POSTs that take no input.
   const parseJson = server.getDefaultJsonParser('error', 'error');
   server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {

@@ -27,13 +27,13 @@ const EASYPOST = {
 };
 
 /** A line for each of the settings, given with their meanings, that is not set. */
-export const unsetOf = (config: Config, meanings: Partial<Record<keyof Config, string>>): string[] =>
+const unsetOf = (config: Config, meanings: Partial<Record<keyof Config, string>>): string[] =>
   Object.entries(meanings).flatMap(([name, meaning]) =>
     config[name as keyof Config] ? [] : `${name} is not set: ${meaning}`,
   );
 
 /** Refuses to go on, naming every fault at once, along with `otherFaults`. */
-export function checkCommerceSettings(config: Config, otherFaults: string[] = []): void {
+function checkCommerceSettings(config: Config, otherFaults: string[] = []): void {
   const isReal = config.kind === 'real';
   const usesStripe = isReal || config.STRIPE_SECRET_KEY || config.TAX_PROVIDER === 'stripe';
   const wrongMode = isReal ? '_test_' : '_live_';
@@ -51,6 +51,15 @@ export function checkCommerceSettings(config: Config, otherFaults: string[] = []
   if (faults.length > 0)
     throw new SetUpError(`The shop can't start:\n${faults.map((fault) => `  ${fault}`).join('\n')}`);
 }
+
+export const checkRealShopSettings = (config: Config): void =>
+  checkCommerceSettings(
+    config,
+    unsetOf(config, {
+      PUBLIC_URL: "the shop's address on the web, for links in mail and the return from Stripe",
+      SMTP_URL: 'the mail server, for receipts and password resets',
+    }),
+  );
 
 export async function chooseCommerce(config: Config, db: Db, clock: Clock): Promise<Commerce> {
   checkCommerceSettings(config);

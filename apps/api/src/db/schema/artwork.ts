@@ -1,7 +1,7 @@
 import type { EditOp } from '@printshop/contract';
 import type { PictureVersion } from '@printshop/imaging';
 import { sql } from 'drizzle-orm';
-import { index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment, primaryId } from '../columns';
 
 /**
@@ -38,6 +38,8 @@ export const artworks = pgTable(
     printKey: text().notNull(),
     previewKey: text().notNull(),
     thumbKey: text().notNull(),
+    /** Of the files that this version added to the store. */
+    storedBytes: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: createdAt(),
     deletedAt: moment(),
   },

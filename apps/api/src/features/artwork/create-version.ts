@@ -7,6 +7,7 @@ import type { Shop } from '../../shop';
 import { withScratch } from '../files';
 import { countAttempt } from '../rate-limits';
 import { changeDesign } from './change-design';
+import { checkStorage } from './check-storage';
 import { sourceOf } from './print-source';
 import { type ArtworkRow, readArtwork } from './read-artwork';
 import { factsOf, ownKeys, storeFiles } from './store-files';
@@ -34,6 +35,7 @@ export async function createVersion(
 ): Promise<ArtworkRow> {
   const parent = await readArtwork(shop.db, userId, id);
   await countAttempt(shop, EDITS, userId);
+  await checkStorage(shop, userId);
   return withScratch(shop, async (folder) => {
     const { widthPx, heightPx, detailPx, dpi } = parent;
     const source = await sourceOf(shop, parent, folder);

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { extname } from 'node:path';
 import type { PictureVersion, UploadedPicture } from '@printshop/imaging';
 import type { Shop } from '../../shop';
@@ -9,7 +10,15 @@ type Identity = Pick<ArtworkRow, 'id' | 'userId' | 'originalKey'>;
 type StoredFiles = Identity &
   Pick<
     ArtworkRow,
-    'currentKey' | 'printKey' | 'previewKey' | 'thumbKey' | 'widthPx' | 'heightPx' | 'survey' | 'vector'
+    | 'storedBytes'
+    | 'currentKey'
+    | 'printKey'
+    | 'previewKey'
+    | 'thumbKey'
+    | 'widthPx'
+    | 'heightPx'
+    | 'survey'
+    | 'vector'
   >;
 type OriginalFacts = Pick<ArtworkRow, 'format' | 'dpi' | 'detailPx' | 'pageCount' | 'missingFonts'>;
 
@@ -23,9 +32,11 @@ export async function storeFiles(
   { id, userId, originalKey }: Identity,
   version: PictureVersion & { printsOriginal?: boolean },
 ): Promise<StoredFiles> {
+  let storedBytes = 0;
   async function store(role: string, path: string): Promise<string> {
     const key = `${userId}/${id}-${role}${extname(path)}`;
     await files.put(key, path);
+    storedBytes += statSync(path).size;
     return key;
   }
   const { widthPx, heightPx, survey, vector } = version;
@@ -38,6 +49,7 @@ export async function storeFiles(
   return {
     id,
     userId,
+    storedBytes,
     originalKey,
     currentKey,
     printKey,

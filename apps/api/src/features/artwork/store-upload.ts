@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
 import { parse } from 'node:path';
 import { and, eq } from 'drizzle-orm';
 import { only } from '../../db/database';
@@ -6,6 +7,7 @@ import { artworks } from '../../db/schema/artwork';
 import type { ReceivedFile } from '../../http/handle';
 import type { Shop } from '../../shop';
 import { withScratch } from '../files';
+import { checkStorage } from './check-storage';
 import type { ArtworkRow } from './read-artwork';
 import { factsOf, ownKeys, storeFiles, tidyName } from './store-files';
 
@@ -25,6 +27,7 @@ export async function storeUpload(
       : [];
   const [repeated] = await earlier();
   if (repeated) return repeated;
+  await checkStorage(shop, userId);
 
   return withScratch(shop, async (folder) => {
     const picture = await pool.run('readUpload', [file.path, folder]);
@@ -40,6 +43,7 @@ export async function storeUpload(
       .values({
         ...stored,
         ...factsOf(picture),
+        storedBytes: stored.storedBytes + statSync(file.path).size,
         designId: id,
         standing: 'latest',
         uploadId: uploadId || null,

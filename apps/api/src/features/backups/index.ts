@@ -1,2 +1,2 @@
 export { restoreBackup } from './restore-backup';
-export { writeBackup } from './write-backup';
+export { saveBackup } from './save-backup';

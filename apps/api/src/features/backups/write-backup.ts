@@ -60,11 +60,11 @@ async function dumpDatabase(tx: Tx, folder: string): Promise<Dump> {
 const addEntry = (tar: Pack, name: string, size: number, content: Readable): Promise<void> =>
   pipeline(content, tar.entry({ name, size }));
 
-/** Streams the whole shop to `out`. Stored files never change, so copying them after the snapshot is enough. */
+/** Streams the whole shop. Stored files never change, so copying them after the snapshot is enough. */
 export async function writeBackup(
   { db, files }: Pick<Shop, 'db' | 'files'>,
   scratchFolder: string,
-  out: Writable,
+  openOut: () => Writable,
 ): Promise<void> {
   const { manifest, parts } = await db.transaction((tx) => dumpDatabase(tx, scratchFolder), {
     isolationLevel: 'repeatable read',
@@ -83,5 +83,5 @@ export async function writeBackup(
     tar.entry({ name: 'end' }, '');
     tar.finalize();
   }
-  await Promise.all([pipeline(tar, out), addAll().catch((error) => tar.destroy(error))]);
+  await Promise.all([pipeline(tar, openOut()), addAll().catch((error) => tar.destroy(error))]);
 }

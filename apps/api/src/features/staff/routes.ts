@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { found } from '../../api-error';
 import { staff } from '../../db/schema/staff';
 import { type Handler, handle, OK } from '../../http/handle';
-import { checkPassword, hashPassword, startSession } from '../sessions';
+import { checkPassword, hashPassword, refuseCommonPassword, startSession } from '../sessions';
 import { addStaff, changeStaff, isEmployed, SHOWN } from './manage-staff';
 import { checkSecondFactor } from './second-factor';
 
@@ -23,6 +23,7 @@ export const handlers: Handler[] = [
     const [account] = await shop.db.select().from(staff).where(eq(staff.id, call.staffId));
     const { id, role, email } = found(account, 'login');
     await checkPassword(shop, { email, password: call.input.password, ip: call.request.ip }, account);
+    await refuseCommonPassword(shop.config, 'newPassword', call.input.newPassword);
     await changeStaff(shop.db, id, { passwordHash: await hashPassword(call.input.newPassword) });
     return startSession(shop, id, role, call);
   }),

@@ -5,7 +5,13 @@ import type { Db, Tx } from '../../db/database';
 import { passwordResets, users } from '../../db/schema/users';
 import type { Call } from '../../http/handle';
 import type { Shop } from '../../shop';
-import { checkPassword, endAllSessions, endOtherSessions, hashPassword } from '../sessions';
+import {
+  checkPassword,
+  endAllSessions,
+  endOtherSessions,
+  hashPassword,
+  refuseCommonPassword,
+} from '../sessions';
 import { readSettings } from '../settings';
 
 const UNIQUE_VIOLATION = '23505';
@@ -38,6 +44,7 @@ const voidResetLinks = (tx: Tx, userId: string) =>
 
 export async function changePassword(shop: Shop, call: Call<'changePassword'>): Promise<void> {
   const email = await confirmPassword(shop, call);
+  await refuseCommonPassword(shop.config, 'newPassword', call.input.newPassword);
   const passwordHash = await hashPassword(call.input.newPassword);
   await shop.db.transaction(async (tx) => {
     await tx.update(users).set({ passwordHash }).where(eq(users.id, call.userId));

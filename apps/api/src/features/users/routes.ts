@@ -5,7 +5,7 @@ import { type Call, type Handler, handle, OK } from '../../http/handle';
 import { work } from '../../jobs/work';
 import type { Shop } from '../../shop';
 import { countAttempt, type Limit } from '../rate-limits';
-import { checkPassword, endOneSession, startSession } from '../sessions';
+import { checkPassword, endOneSession, refuseCommonPassword, startSession } from '../sessions';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 import { changeEmail, changePassword, updateProfile } from './change-account';
 import { createUser } from './create-user';
@@ -28,6 +28,7 @@ async function signInAs(
 export const handlers: Handler[] = [
   handle('register', async (shop, call) => {
     await countAttempt(shop, REGISTRATIONS, call.request.ip);
+    await refuseCommonPassword(shop.config, 'password', call.input.password);
     return signInAs(shop, await createUser(shop.db, call.input), call);
   }),
   handle('signIn', async (shop, call) => {
@@ -44,6 +45,7 @@ export const handlers: Handler[] = [
   }),
   handle('resetPassword', async (shop, call) => {
     await countAttempt(shop, RESETS_FROM_ONE_PLACE, call.request.ip);
+    await refuseCommonPassword(shop.config, 'password', call.input.password);
     return signInAs(shop, await resetPassword(shop, call.input.token, call.input.password), call);
   }),
   handle('getMe', ({ db }, { userId }) => readUser(db, userId)),

@@ -6,4 +6,6 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Connects and signs in, and sends nothing. */
+  verify?(): Promise<unknown>;
 }

@@ -12,6 +12,7 @@ export function smtpMail(url: string, from: string): Mailer {
     socketTimeout: 2 * TIMEOUT_MS,
   });
   return {
+    verify: () => transport.verify(),
     // As an object, the recipient is never read as a list of addresses.
     send: async ({ to, ...mail }) =>
       void (await transport.sendMail({ ...mail, from, to: { name: '', address: to } })),

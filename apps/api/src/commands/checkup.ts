@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import type { ShopSettings } from '@printshop/contract';
+import { and, eq, isNull } from 'drizzle-orm';
+import { createClock } from '../clock';
+import { type Config, publicUrl } from '../config';
+import { only } from '../db/database';
+import { newerThanProgram, SCHEMA_VERSION, schemaVersionOf } from '../db/migrate';
+import { settingsVersions, shopStamp } from '../db/schema/settings';
+import { staff } from '../db/schema/staff';
+import { withScratch } from '../features/files';
+import { readSettings, STARTING_SETTINGS } from '../features/settings';
+import { checkRealShopSettings } from '../providers/choose-commerce';
+import { chooseProviders } from '../providers/choose-providers';
+import type { FileStore } from '../providers/files/file-store';
+import type { Shop } from '../shop';
+
+export interface Finding {
+  verdict: 'ok' | 'note' | 'fault';
+  topic: string;
+  detail: string;
+}
+
+/** A check resolves to what it found, or to a note, and throws a fault. */
+type Check = (topic: string, run: () => Promise<string | { note: string }>) => Promise<void>;
+
+function reasonsOf(error: unknown): string {
+  const { message, cause } = error as Error;
+  return cause instanceof Error ? `${message} (${reasonsOf(cause)})` : message;
+}
+
+async function tryFileStore(config: Config, files: FileStore): Promise<string> {
+  const key = `checkup/${randomUUID()}.txt`;
+  await withScratch({ config }, async (folder) => {
+    await writeFile(join(folder, 'probe'), key);
+    await files.put(key, join(folder, 'probe'));
+  });
+  const stored = await files.read(key);
+  if (!stored || (await text(stored.stream)) !== key) throw new Error('A stored file did not come back.');
+  await files.remove([key]);
+  return config.S3_BUCKET ? `the bucket ${config.S3_BUCKET} stores files` : `${config.DATA_DIR} stores files`;
+}
+
+async function tryStripe(config: Config, secretKey: string): Promise<string> {
+  const { openStripe } = await import('../providers/stripe-client');
+  const stripe = openStripe({ secretKey, apiUrl: config.STRIPE_API_URL, timeoutMs: 15_000 });
+  const url = `${publicUrl(config)}/api/v1/webhooks/stripe`;
+  const { data } = await stripe.webhookEndpoints.list({ limit: 100 });
+  if (!data.some((hook) => hook.url === url && hook.status === 'enabled'))
+    throw new Error(`The key works, but no webhook points at ${url}.`);
+  return 'Stripe takes the key, and its webhook points here';
+}
+
+async function checkProviders(
+  check: Check,
+  config: Config,
+  db: Shop['db'],
+  { address, taxTable }: Omit<ShopSettings, 'confirmed'>,
+): Promise<string> {
+  const { mail, push, shipping, tax } = await chooseProviders(
+    { ...config, kind: config.STRIPE_SECRET_KEY ? config.kind : 'demo' },
+    db,
+    createClock(),
+  );
+  await check('Payments', async () =>
+    config.STRIPE_SECRET_KEY ? tryStripe(config, config.STRIPE_SECRET_KEY) : { note: 'test cards only' },
+  );
+  await check('Shipping', async () => {
+    const parcel = { weightOz: 8, lengthIn: 10, widthIn: 8, heightIn: 2 };
+    const rates = await shipping.rates({ from: address, to: address, parcel });
+    if (rates.length === 0) throw new Error("No carrier gives a rate from the shop's address.");
+    return config.EASYPOST_API_KEY
+      ? `EasyPost gives ${rates.length} rates`
+      : { note: 'made-up rates and labels' };
+  });
+  await check('Tax', async () => {
+    const lines = [{ amountCents: 10_000, quantity: 1, isClothing: false }];
+    const { lineTaxCents } = await tax.calculate({
+      address,
+      lines,
+      feesCents: 0,
+      isExempt: false,
+      table: taxTable,
+    });
+    return `${(lineTaxCents[0] ?? 0) / 100}% on a pickup in ${address.state}`;
+  });
+  await check('Mail', async () =>
+    mail.verify
+      ? mail.verify().then(() => 'the server takes the login')
+      : { note: 'printed in the terminal' },
+  );
+  await check('Push', async () => {
+    if (!config.FCM_SERVICE_ACCOUNT) return { note: 'phones hear of changes only while the app is open' };
+    // FCM looks at the token only after it has accepted the sender.
+    await push.send({
+      to: 'no-such-device',
+      title: 'Test',
+      body: 'Test',
+      data: { id: 'test', type: 'test' },
+    });
+    return 'FCM takes the service account';
+  });
+  return 'all could be set up';
+}
+
+/** Tries every setting and provider. It changes nothing, and makes no shop where there is none. */
+export async function checkUp({
+  config: given,
+  db,
+  files,
+}: Pick<Shop, 'config' | 'db' | 'files'>): Promise<Finding[]> {
+  const findings: Finding[] = [];
+  const check: Check = async (topic, run) => {
+    const found = await run().then(
+      (said) =>
+        typeof said === 'string'
+          ? ({ verdict: 'ok', detail: said } as const)
+          : ({ verdict: 'note', detail: said.note } as const),
+      (error) => ({ verdict: 'fault', detail: reasonsOf(error) }) as const,
+    );
+    findings.push({ topic, ...found });
+  };
+
+  const version = await db.transaction(schemaVersionOf);
+  const isCurrent = version === SCHEMA_VERSION;
+  const config = {
+    ...given,
+    kind: version > 0 ? only(await db.select().from(shopStamp)).kind : 'real',
+  } as const;
+  const settings =
+    isCurrent && (await db.$count(settingsVersions)) > 0
+      ? await readSettings(db)
+      : { ...STARTING_SETTINGS, confirmed: false };
+
+  await check('Database', async () => {
+    if (version > SCHEMA_VERSION) throw newerThanProgram('database');
+    if (!isCurrent)
+      return { note: version === 0 ? 'empty; the first start sets it up' : 'the next start migrates it' };
+    return `a ${config.kind} shop on ${config.DATABASE_URL ? 'PostgreSQL' : 'the embedded database'}`;
+  });
+  await check('Files', () => tryFileStore(config, files));
+  if (config.kind === 'real') {
+    await check('Settings', async () => {
+      checkRealShopSettings(config);
+      if (!config.PUBLIC_URL?.startsWith('https:'))
+        throw new Error('PUBLIC_URL must start with https:// to protect sign-in.');
+      if (config.RATE_LIMITS === 'off')
+        throw new Error('RATE_LIMITS is off, so passwords can be guessed freely.');
+      if (!config.TRUST_PROXY)
+        return { note: 'TRUST_PROXY is not set, so behind a proxy all visitors share one rate limit' };
+      return config.DATABASE_URL && !config.SECRET_KEY
+        ? { note: 'processes with separate data folders need one SECRET_KEY' }
+        : 'complete';
+    });
+    await check('Owner', async () => {
+      if (!isCurrent || (await db.$count(staff, and(eq(staff.role, 'owner'), isNull(staff.removedAt)))) === 0)
+        throw new Error('There is no owner. Run: printshop staff add EMAIL --role owner');
+      if (!settings.confirmed)
+        throw new Error('No order is taken until the address and tax are confirmed in the back office.');
+      return 'has confirmed the address and tax';
+    });
+  }
+  await check('Providers', () => checkProviders(check, config, db, settings));
+  await check('Analytics', async () =>
+    config.POSTHOG_KEY ? `sent to ${config.POSTHOG_HOST}` : { note: 'off' },
+  );
+  return findings.filter(({ topic, verdict }) => topic !== 'Providers' || verdict === 'fault');
+}

@@ -1,0 +1,119 @@
+import { execFile } from 'node:child_process';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, inject, onTestFinished, test } from 'vitest';
+import { spawnShop } from '../../../scripts/spawn-shop';
+import { readConfig } from '../src/config';
+import { connectDatabase, openDatabase } from '../src/db/open-database';
+import { distPath } from '../src/dist-path';
+import { customer, guest, OHIO, refusal, staff } from './callers';
+import { scratchFolders } from './scratch-folder';
+import { newDatabaseUrl, onPostgres } from './test-shop';
+
+const newFolder = scratchFolders();
+
+const printshop = (env, ...args) =>
+  new Promise((resolve) =>
+    execFile(
+      process.execPath,
+      [distPath('printshop.js'), ...args],
+      { env, cwd: newFolder() },
+      (error, out, err) => resolve({ status: error?.code ?? 0, said: out + err }),
+    ),
+  );
+
+/** File addresses are signed with each data folder's own key. */
+const unsigned = (value) => JSON.parse(JSON.stringify(value).replace(/\?signature=[^"]*/g, ''));
+
+describe('with an embedded shop running', { timeout: 240_000 }, () => {
+  const env = { DATA_DIR: newFolder() };
+  const backup = join(newFolder(), 'shop.tar');
+  let running, pat, order, artwork;
+  beforeAll(async () => {
+    cpSync(inject('template'), env.DATA_DIR, { recursive: true });
+    running = await spawnShop({ ...env, ACCOUNT_STORAGE_GB: '0.00001' });
+    pat = await customer(running.url);
+    artwork = await pat.upload();
+    await pat.addTransfer({ artworkId: artwork.id, widthIn: 2 });
+    order = await pat.pay(await pat.shipTo({ ...OHIO, name: `Zoë "Z" O'Neil \\` }));
+    expect(await printshop(env, 'backup', backup)).toMatchObject({ status: 0 });
+    return () => running.stop();
+  }, 240_000);
+
+  async function expectWholeShop(target) {
+    expect(await printshop(target, 'restore', backup)).toMatchObject({ status: 0 });
+    const restored = await spawnShop(target);
+    onTestFinished(() => restored.stop());
+    const { call, client } = guest(restored.url);
+    await client.startSession(await call('signIn', { email: pat.email, password: pat.password }));
+    expect(unsigned(await call('getOrder', { id: order.id }))).toEqual(unsigned(order));
+    expect((await (await staff(restored.url)).printFile(order.items[0].id)).readUInt32BE(16)).toBe(600);
+    const next = await customer(restored.url);
+    await next.addTransfer();
+    expect(Number((await next.pay()).number)).toBeGreaterThan(Number(order.number));
+    return restored;
+  }
+
+  test('a backup restores into an empty folder, and overwrites a shop only when asked', async () => {
+    const target = { DATA_DIR: newFolder() };
+    await (await expectWholeShop(target)).stop();
+    expect(await printshop(target, 'restore', backup)).toEqual({
+      status: 1,
+      said: expect.stringContaining('already a shop here'),
+    });
+    const cut = join(newFolder(), 'cut.tar');
+    writeFileSync(cut, readFileSync(backup).subarray(0, -2048));
+    expect((await printshop(target, 'restore', cut, '--replace')).said).toContain(
+      'not a whole printshop backup',
+    );
+    expect(await printshop(target, 'restore', backup, '--replace')).toMatchObject({ status: 0 });
+  });
+
+  onPostgres('a backup', () => {
+    test('moves the shop there, and is backed up again while running', async () => {
+      const target = { DATA_DIR: newFolder(), DATABASE_URL: await newDatabaseUrl() };
+      await expectWholeShop(target);
+      expect((await printshop(target, 'restore', backup, '--replace')).said).toContain('Stop it first');
+      expect(await printshop(target, 'backup', join(newFolder(), 'again.tar'))).toMatchObject({ status: 0 });
+    });
+  });
+
+  test('staff add makes a login that works', async () => {
+    const { said } = await printshop(env, 'staff', 'add', 'Lee@Example.test');
+    const operator = await staff(running.url, 'lee@example.test', said.trim().split(/\s+/).at(-1));
+    expect(await operator.call('getStaffMe')).toMatchObject({ role: 'operator' });
+  });
+
+  test('doctor finds no fault in a demo', async () => {
+    expect(await printshop(env, 'doctor')).toEqual({
+      status: 0,
+      said: expect.stringContaining('8% on a pickup in OH'),
+    });
+  });
+
+  test('a full library refuses the next upload', async () => {
+    expect((await refusal(pat.upload())).message).toMatch(/Delete some artwork/);
+  });
+});
+
+onPostgres('an empty database', () => {
+  test('doctor names what a real shop lacks', async () => {
+    const { status, said } = await printshop(
+      { DATA_DIR: newFolder(), DATABASE_URL: await newDatabaseUrl() },
+      'doctor',
+    );
+    expect(status).toBe(1);
+    for (const lacking of ['STRIPE_SECRET_KEY', 'EASYPOST_API_KEY', 'SMTP_URL', 'There is no owner'])
+      expect(said).toContain(lacking);
+  });
+
+  test('once a newer release has migrated it, this one refuses it', async () => {
+    const config = readConfig('demo', { DATA_DIR: newFolder(), DATABASE_URL: await newDatabaseUrl() });
+    await (await openDatabase(config)).close();
+    const { db, close } = await connectDatabase(config);
+    await db
+      .execute('insert into printshop.migrations select max(version) + 1 from printshop.migrations')
+      .finally(close);
+    await expect(openDatabase(config)).rejects.toThrow('newer release');
+  });
+});
