@@ -4,10 +4,10 @@ import { posix } from 'node:path';
 
 /** A feature imports only from tiers before its own. */
 const API_TIERS = [
-  ['rate-limits', 'settings', 'audit', 'system', 'backups'],
+  ['rate-limits', 'settings', 'audit', 'system'],
   ['sessions'],
   ['files'],
-  ['users', 'staff', 'catalog', 'artwork', 'payments', 'notifications'],
+  ['backups', 'users', 'staff', 'catalog', 'artwork', 'payments', 'notifications'],
   ['credit', 'membership', 'shipping', 'tax', 'gang-sheets', 'pairing', 'catalog-import'],
   ['cart', 'orders'],
   ['checkout', 'refunds'],
