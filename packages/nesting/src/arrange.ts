@@ -7,8 +7,6 @@ import { toPlacements, toProblem } from './problem';
 import { createTightPacker } from './tight/pack-tight';
 import type { Arrangement, ArrangeOptions, Item, Job } from './types';
 
-const DEFAULT_TIME_LIMIT_MS = 1500;
-
 function doesNotFit({ id, name = id, outline }: Item, job: Job, maxLengthIn: number): NestingError {
   const { left, top, right, bottom } = boundsOf(outline);
   const size = (...sides: number[]): string => sides.map((side) => Number(side.toFixed(2))).join(' × ');
@@ -22,7 +20,7 @@ function doesNotFit({ id, name = id, outline }: Item, job: Job, maxLengthIn: num
 
 /** Lays out every copy of every item. Throws a `NestingError` that names a piece that cannot fit. */
 export function arrange(job: Job, options: ArrangeOptions = {}): Arrangement {
-  const budget = createBudget(options.timeLimitMs ?? DEFAULT_TIME_LIMIT_MS, options.nowMs);
+  const budget = createBudget(options.timeLimitMs, options.nowMs);
   const items = job.items.filter((item) => item.quantity > 0);
   if (items.length === 0) return { sheets: [] };
   const sizes = (job.sheetLengthsIn ?? []).map((lengthIn, i) => ({

@@ -5,7 +5,7 @@ export interface Budget {
   share(fraction: number): Budget;
 }
 
-export function createBudget(limitMs: number, nowMs: () => number = Date.now): Budget {
+export function createBudget(limitMs = 1500, nowMs: () => number = Date.now): Budget {
   const endMs = nowMs() + limitMs;
   const leftMs = (): number => endMs - nowMs();
   return { leftMs, share: (fraction) => createBudget(Math.max(0, leftMs()) * fraction, nowMs) };

@@ -1,3 +1,4 @@
+import { createBudget } from './budget';
 import { NestingError } from './nesting-error';
 import { createStock, fillBox } from './pack-straight';
 import type { Box } from './polygon';
@@ -59,6 +60,7 @@ function fillStraight(problem: Problem, fixed: Spot[], counts: number[]): Spot[]
 
 /** Finds room for more copies round the pieces already on a sheet, and returns only the new ones. */
 export function fillSheet(job: FillJob, options: ArrangeOptions = {}): Placement[] {
+  const budget = createBudget(options.timeLimitMs, options.nowMs);
   const problem = toProblem(job, job.items, job.lengthIn, options.rotationsDeg);
   const parts = new Map(job.items.map((item, i) => [item.id, i]));
   const fixed = job.placements.map(({ id, xIn, yIn, rotationDeg }): Spot => {
@@ -68,6 +70,6 @@ export function fillSheet(job: FillJob, options: ArrangeOptions = {}): Placement
   });
   const counts = job.items.map((item) => item.quantity);
   const straight = fillStraight(problem, fixed, counts);
-  const tight = job.cut === 'tight' ? fillHoles(problem, fixed, counts, problem.maxLength) : [];
+  const tight = job.cut === 'tight' ? fillHoles(problem, fixed, counts, problem.maxLength, budget) : [];
   return toPlacements(problem, areaOf(problem, tight) > areaOf(problem, straight) ? tight : straight);
 }

@@ -1,5 +1,5 @@
 import type { Box } from './polygon';
-import { type Packer, type Packing, type Problem, type Spot, type Turn } from './problem';
+import { countOf, type Packer, type Packing, type Problem, type Spot, type Turn } from './problem';
 import { createRandom, type Random } from './random';
 
 const PASSES_WITHOUT_GAIN = 150;
@@ -111,7 +111,7 @@ export const createStraightPacker =
   (problem: Problem): Packer =>
   (counts, maxLength, budget) => {
     const areas = problem.parts.map(boxArea);
-    const pieces = counts.reduce((sum, count) => sum + count, 0);
+    const pieces = countOf(counts);
     const firstTries = Math.max(2, Math.floor(FIRST_PASS_WORK / pieces / areas.length));
     const random = createRandom();
     let values = areas;

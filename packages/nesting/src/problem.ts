@@ -140,6 +140,8 @@ export const toPlacements = ({ parts, inset }: Problem, spots: readonly Spot[]):
 export const endOf = ({ parts, gap }: Problem, { part, y, rotationDeg }: Spot): number =>
   y + grownBox(parts[part]!.hull, rotationDeg, gap).bottom;
 
+export const countOf = (counts: readonly number[]): number => counts.reduce((sum, count) => sum + count, 0);
+
 export const totalArea = ({ parts }: Problem, counts: readonly number[]): number =>
   parts.reduce((sum, part, i) => sum + part.area * counts[i]!, 0);
 

@@ -57,7 +57,7 @@ export interface Arrangement {
 }
 
 export interface ArrangeOptions {
-  /** When to stop improving. A first layout is always finished, however long it takes. */
+  /** When to stop improving: 1,500 by default. A first layout is always finished, however long it takes. */
   timeLimitMs?: number;
   /** The only turns allowed, for items that list none of their own. */
   rotationsDeg?: readonly number[];

@@ -1,15 +1,22 @@
 import type { Budget } from '../budget';
 import { checkLayout } from '../check-layout';
 import { TOLERANCE_IN } from '../placed-shape';
-import { endOf, type Packing, type Problem, type Spot, toPlacements } from '../problem';
+import { countOf, endOf, type Packing, type Problem, type Spot, toPlacements, totalArea } from '../problem';
 import { DistanceField } from './distance-field';
 import { Body, Springs } from './springs';
 
-const SKINS_ACROSS = 150;
+const SKINS_ACROSS_STRIP = 150;
+const SKINS_ACROSS_PIECE = 20;
 /** In skins. The first is hard enough for pieces to sink into their gaps and slip past each other. */
 const PRESSURES = [4, 1, 1 / 4, 1 / 16];
+const MOST_ITERATIONS = 150;
+/** The share of the length that ten iterations must win for more to follow. */
+const LEAST_GAIN = 1e-4;
 /** With less time than this, pressing could not be eased off again. */
-const LEAST_MS_PER_PIECE = 0.1;
+const LEAST_MS_PER_PIECE = 0.08;
+const LEAST_MS_PER_POINT = 0.001;
+/** Easing off is worth finishing a little late, by this share of the time given. */
+const GRACE = 0.3;
 /** In skins. The springs keep this much more than the gap, so that a spring barely pressed is still legal. */
 const SAFETY = 1 / 40;
 /** Takes back most of the checker's tolerance, so that a compacted layout keeps the whole gap. */
@@ -49,14 +56,20 @@ function isLegal(problem: Problem, { spots, length }: Packing): boolean {
  * Shortens a layout by pressing on its end while the pieces slide and turn freely, then easing off until
  * every gap is whole again. It returns the layout that it was given unless an exact check passes the new one.
  */
-export function createCompactor(problem: Problem): (packing: Packing, budget: Budget) => Packing {
-  const skin = problem.width / SKINS_ACROSS;
+export function createCompactor(
+  problem: Problem,
+  allCounts: readonly number[],
+): (packing: Packing, budget: Budget) => Packing {
+  const meanSide = Math.sqrt(totalArea(problem, allCounts) / countOf(allCounts));
+  const skin = Math.min(problem.width / SKINS_ACROSS_STRIP, meanSide / SKINS_ACROSS_PIECE);
   const safety = skin * SAFETY;
   const fields = new Map<number, DistanceField>();
 
   return (packing, budget) => {
-    if (budget.leftMs() < LEAST_MS_PER_PIECE * packing.spots.length || packing.spots.length === 0)
-      return packing;
+    const points = packing.spots.reduce((sum, { part }) => sum + problem.parts[part]!.outline.length, 0);
+    const leastMs = LEAST_MS_PER_PIECE * packing.spots.length + LEAST_MS_PER_POINT * points;
+    if (points === 0 || budget.leftMs() < leastMs) return packing;
+    const overtime = budget.share(1 + GRACE);
     const bodies = packing.spots.map((spot) => {
       const { outline, rotationsDeg } = problem.parts[spot.part]!;
       const field = fields.get(spot.part) ?? new DistanceField(outline, problem.gap + 8 * skin);
@@ -65,20 +78,22 @@ export function createCompactor(problem: Problem): (packing: Packing, budget: Bu
     });
     const springs = new Springs(bodies, problem.width, packing.length, problem.gap, skin, safety);
 
-    function settle(pressure: number, iterations: number, time?: Budget): void {
+    function settle(pressure: number, time: Budget): void {
       let before = Infinity;
       springs.relax(pressure, (energy, iteration) => {
+        if (iteration % 2 === 0 && time.leftMs() <= 0) return true;
         if (iteration % 10 !== 0) return false;
         const gain = before - energy;
         before = energy;
-        const isLate = iteration > 0 && time !== undefined && time.leftMs() <= 0;
-        return isLate || iteration >= iterations || gain < pressure * springs.length * 1e-4;
+        return iteration >= MOST_ITERATIONS || gain < pressure * springs.length * LEAST_GAIN;
       });
     }
 
-    for (const pressure of PRESSURES) settle(pressure * skin, 150, budget.share(0.4));
-    for (let pressure = safety; springs.deepest >= safety * 0.9 && pressure > safety / 100; pressure /= 3)
-      settle(pressure, budget.leftMs() > 0 ? 100 : 30);
+    for (const pressure of PRESSURES) settle(pressure * skin, budget.share(0.4));
+    for (let pressure = safety; springs.deepest >= safety * 0.9; pressure /= 3) {
+      if (pressure < safety / 100 || overtime.leftMs() <= 0) return packing;
+      settle(pressure, overtime.share(0.5));
+    }
     const spots = bodies.map(toSpot);
     const length = Math.max(...spots.map((spot) => endOf(problem, spot)));
     return length < packing.length && isLegal(problem, { spots, length }) ? { spots, length } : packing;

@@ -1,3 +1,4 @@
+import type { Budget } from '../budget';
 import { placeOutline } from '../polygon';
 import type { Problem, Spot } from '../problem';
 import { createGrid, type Profile, profilesOf, spansOf, spotAt } from './profile';
@@ -51,12 +52,13 @@ function slideClear(
   return at;
 }
 
-/** Adds up to `counts` more pieces wherever they fit round the fixed ones, largest first. */
+/** Adds up to `counts` more pieces wherever they fit round the fixed ones, largest first, until time is up. */
 export function fillHoles(
   problem: Problem,
   fixed: readonly Spot[],
   counts: readonly number[],
   maxLength: number,
+  budget: Budget,
 ): Spot[] {
   const grid = createGrid(problem, COLUMNS);
   const columns: Column[] = Array.from({ length: COLUMNS }, () => []);
@@ -71,6 +73,7 @@ export function fillHoles(
   const maxUnits = Math.floor(maxLength / grid.unit);
   const wanted = counts.flatMap((count, part) => (count > 0 ? [part] : []));
   for (const part of wanted.sort((a, b) => problem.parts[b]!.area - problem.parts[a]!.area)) {
+    if (budget.leftMs() <= 0) break;
     // Film is only ever taken, so each search can go on from where the last one stopped.
     const searches = profilesOf(problem, grid, part, PROFILES_PER_PART).map((profile) => ({
       profile,

@@ -1,7 +1,18 @@
+import type { Budget } from '../budget';
 import { boxArea, createStraightPacker } from '../pack-straight';
-import { areaOf, countsAfter, endOf, type Packer, type Packing, type Problem, totalArea } from '../problem';
+import {
+  areaOf,
+  countOf,
+  countsAfter,
+  endOf,
+  type Packer,
+  type Packing,
+  type Problem,
+  totalArea,
+} from '../problem';
 import { createCompactor } from './compact';
 import { fillHoles } from './fill-holes';
+import { repeatPattern } from './repeat-pattern';
 import { createStacker } from './stack-pieces';
 
 /** About what compacting wins back from the grid. */
@@ -16,28 +27,30 @@ export function createTightPacker(
 ): Packer {
   const packBoxes = createStraightPacker(problem);
   const stack = createStacker(problem, allCounts, timeLimitMs);
-  const compact = createCompactor(problem);
+  const compact = createCompactor(problem, allCounts);
   const bestOf = (...packings: Packing[]): Packing =>
     packings.reduce((best, packing) => {
       const gain = areaOf(problem, packing.spots) - areaOf(problem, best.spots);
       return gain > 1e-6 || (gain > -1e-6 && packing.length < best.length - 1e-3) ? packing : best;
     });
 
+  function nest(counts: readonly number[], budget: Budget): Packing {
+    const compactingMs = COMPACTING_MS_PER_PIECE * countOf(counts);
+    const share = Math.max(0.4, 0.95 - compactingMs / Math.max(1, budget.leftMs()));
+    return compact(stack(counts, Infinity, budget.share(share)), budget);
+  }
+
   return (counts, maxLength, budget) => {
     const boxesArea = problem.parts.reduce((sum, part, i) => sum + boxArea(part) * counts[i]!, 0);
     const isBoxy = totalArea(problem, counts) > 0.9 * boxesArea;
     const boxes = packBoxes(counts, maxLength, budget.share(isBoxy ? 0.3 : 0.02));
-    if (maxLength === Infinity) {
-      const compactingMs = COMPACTING_MS_PER_PIECE * counts.reduce((sum, count) => sum + count, 0);
-      const share = Math.max(0.4, 0.95 - compactingMs / Math.max(1, budget.leftMs()));
-      return bestOf(boxes, compact(stack(counts, Infinity, budget.share(share)), budget));
-    }
+    if (maxLength === Infinity) return bestOf(boxes, repeatPattern(problem, counts, budget, nest));
 
     const plain = bestOf(boxes, stack(counts, maxLength, budget.share(0.35)));
     if (budget.leftMs() <= 0) return plain;
     const pressed = compact(stack(counts, maxLength * OVERFILL, budget.share(0.5)), budget.share(0.7));
     const kept = pressed.spots.filter((spot) => endOf(problem, spot) <= maxLength);
-    const spots = [...kept, ...fillHoles(problem, kept, countsAfter(counts, kept), maxLength)];
+    const spots = [...kept, ...fillHoles(problem, kept, countsAfter(counts, kept), maxLength, budget)];
     return bestOf(plain, { spots, length: Math.max(0, ...spots.map((spot) => endOf(problem, spot))) });
   };
 }

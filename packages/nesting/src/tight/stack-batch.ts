@@ -1,5 +1,5 @@
 import type { Budget } from '../budget';
-import { type Problem, totalArea } from '../problem';
+import { countOf, type Problem, totalArea } from '../problem';
 import type { Random } from '../random';
 import { addToSkyline, beamSearch, type Found, type Step } from './beam-search';
 import type { DropTable } from './drop-table';
@@ -55,7 +55,7 @@ export function stackBatch(
   budget: Budget,
 ): Step[] {
   const { problem, grid, table, prices, random } = batch;
-  const pieces = counts.reduce((sum, count) => sum + count, 0);
+  const pieces = countOf(counts);
   const partOf = (step: Step): number => table.profiles[step.profile]!.part;
   const priceOf = ({ steps }: Found): number => steps.reduce((sum, step) => sum + prices[partOf(step)]!, 0);
   const skylineArea = skyline.reduce((sum, units) => sum + units, 0);
