@@ -8,7 +8,7 @@ import { oneLine, paragraphs } from './clean-text';
 import { RowProblem } from './row';
 
 const MAX_PROBLEMS = 1000;
-const MAX_SKUS = 1_000_000;
+const MAX_SKUS = 2_000_000;
 const MAX_VARIANTS_OF_PRODUCT = 5000;
 const MAX_IMAGES = 12;
 
@@ -174,7 +174,7 @@ export class Listing {
 
   private checkRoom(): void {
     if (this.variants.size + this.counts.size >= MAX_SKUS)
-      throw new TableError('An import can hold 1,000,000 SKUs at most.');
+      throw new TableError('An import can hold 2,000,000 SKUs at most.');
   }
 }
 
