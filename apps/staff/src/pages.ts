@@ -1,5 +1,5 @@
 import {
-FileUp, 
+  FileUp,
   IdCard,
   KeyRound,
   ListChecks,
@@ -8,7 +8,8 @@ FileUp,
   ScanBarcode,
   Search,
   Shirt,
-  Store,Shirt } from 'lucide-react';
+  Store,
+} from 'lucide-react';
 import { lazy } from 'react';
 import type { Page } from './page';
 
@@ -62,7 +63,17 @@ export const pages: Page[] = [
     component: lazy(() => import('./logins/MyLoginPage')),
     menu: { group: 'Business', label: 'My login', icon: KeyRound },
   },
-  { path: '/catalog/products', component: lazy(() => import('./catalog/ProductsPage')), ownerOnly: true, menu: { group: 'Catalog', label: 'Products', icon: Shirt } },
+  {
+    path: '/catalog/products',
+    component: lazy(() => import('./catalog/ProductsPage')),
+    ownerOnly: true,
+    menu: { group: 'Catalog', label: 'Products', icon: Shirt },
+  },
   { path: '/catalog/products/:id', component: lazy(() => import('./catalog/ProductPage')), ownerOnly: true },
-  { path: '/catalog/imports', component: lazy(() => import('./catalog/ImportsPage')), ownerOnly: true, menu: { group: 'Catalog', label: 'Import', icon: FileUp } },
+  {
+    path: '/catalog/imports',
+    component: lazy(() => import('./catalog/ImportsPage')),
+    ownerOnly: true,
+    menu: { group: 'Catalog', label: 'Import', icon: FileUp },
+  },
 ];
