@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, inject, test } from 'vitest';
 import { spawnShop } from '../../../scripts/spawn-shop';
 import { freePort } from '../../../scripts/start-postgres';
 import { sweepCheckouts } from '../src/features/checkout/close-checkout';
@@ -22,7 +22,7 @@ const env = {
 };
 afterAll(() => [stripe, easyPost].forEach((service) => service.close()));
 afterEach(() => [stripe, easyPost].forEach((service) => service.heal()));
-const demo = testShop({ env });
+const demo = testShop({ env, postgres: Boolean(inject('postgresUrl')) });
 
 /** A customer at the card sheet, with one $5 blank. */
 async function atTheSheet(address, choices) {
@@ -303,4 +303,4 @@ test('printshop serve names each setting it lacks, refuses test cards, and start
     .call('getShop')
     .finally(() => real.stop());
   expect(isDemo).toBe(false);
-});
+}, 180_000);

@@ -1,8 +1,9 @@
 import { type Cart, type LineChoice, type LineProblem, MAX_CART_LINES } from '@printshop/contract';
 import { sum } from '@printshop/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { ApiError, found, invalidField } from '../../api-error';
 import { only, type Tx } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { cartLines, carts } from '../../db/schema/cart';
 import { checkouts } from '../../db/schema/checkout';
 import { defineJob } from '../../jobs/define-job';
@@ -15,15 +16,43 @@ const MAX_SUBTOTAL_CENTS = 50_000_000;
 /** Asks checkout to close the customer's open checkout if its cart has moved on. */
 export const cartChangedJob = defineJob<{ userId: string }>('close-stale-checkout');
 
-/** Takes the customer's lock until the transaction ends, and returns the cart's version after adding `step`. */
-export async function lockCart(tx: Tx, userId: string, step: 0 | 1 = 0): Promise<number> {
-  const rows = await tx
+const USER_ID = sql.placeholder('userId');
+
+const lock = prepared((db) =>
+  db
     .insert(carts)
-    .values({ userId })
-    .onConflictDoUpdate({ target: carts.userId, set: { version: sql`${carts.version} + ${step}` } })
-    .returning();
-  return only(rows).version;
-}
+    .values({ userId: USER_ID })
+    .onConflictDoUpdate({
+      target: carts.userId,
+      set: { version: sql`${carts.version} + ${sql.placeholder('step')}` },
+    })
+    .returning({
+      version: carts.version,
+      // It misses a checkout begun during the wait for the lock. That one cannot be paid, and the sweep closes it.
+      isCheckingOut: sql<boolean>`exists (select from ${checkouts} where user_id = ${USER_ID} and status = 'open')`,
+    }),
+);
+const insertLine = prepared((db) =>
+  db
+    .insert(cartLines)
+    .values({ userId: USER_ID, choice: sql.placeholder('choice') })
+    .returning({ id: cartLines.id }),
+);
+const deleteLines = prepared((db) =>
+  db
+    .delete(cartLines)
+    .where(
+      and(
+        eq(cartLines.userId, USER_ID),
+        sql`${cartLines.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`,
+      ),
+    )
+    .returning({ id: cartLines.id }),
+);
+
+/** Takes the customer's lock until the transaction ends, and returns the cart's version. */
+export const lockCart = async (tx: Tx, userId: string): Promise<number> =>
+  only(await lock(tx, { userId, step: 0 })).version;
 
 function refusal({ code, message }: LineProblem): ApiError {
   if (code === 'short_stock') return new ApiError('out_of_stock', message, { fields: { quantity: message } });
@@ -33,7 +62,7 @@ function refusal({ code, message }: LineProblem): ApiError {
 /** Runs a change under the customer's lock. It is undone if a line whose id it returns has a problem. */
 export function changeCart(shop: Shop, userId: string, change: (tx: Tx) => Promise<string[]>): Promise<Cart> {
   return shop.db.transaction(async (tx) => {
-    await lockCart(tx, userId, 1);
+    const { isCheckingOut } = only(await lock(tx, { userId, step: 1 }));
     const mustBeSound = await change(tx);
     const lines = await priceCart(tx, userId);
     const [problem] = lines
@@ -44,8 +73,7 @@ export function changeCart(shop: Shop, userId: string, change: (tx: Tx) => Promi
       throw new ApiError('over_limit', 'A cart holds 1,000 lines. Check out, then start another.');
     if (mustBeSound.length > 0 && sum(lines.map((line) => line.shown.totalCents)) > MAX_SUBTOTAL_CENTS)
       throw new ApiError('over_limit', 'A cart holds up to $500,000 of goods. Split the order.');
-    if (await tx.$count(checkouts, and(eq(checkouts.userId, userId), eq(checkouts.status, 'open'))))
-      await shop.jobs.enqueue(tx, cartChangedJob, { userId });
+    if (isCheckingOut) await shop.jobs.enqueue(tx, cartChangedJob, { userId });
     return toCart(shop.signer, lines);
   });
 }
@@ -74,12 +102,7 @@ async function readChoice(tx: Tx, userId: string, id: string): Promise<LineChoic
 
 export async function addLine(tx: Tx, userId: string, choice: LineChoice): Promise<string> {
   if (choice.pairedLineId) await readChoice(tx, userId, choice.pairedLineId);
-  return only(
-    await tx
-      .insert(cartLines)
-      .values({ userId, choice: tidy(choice) })
-      .returning(),
-  ).id;
+  return only(await insertLine(tx, { userId, choice: tidy(choice) })).id;
 }
 
 export async function updateLine(
@@ -96,9 +119,5 @@ export async function updateLine(
 
 /** Returns the ids that were there to remove. */
 export async function removeLines(tx: Tx, userId: string, ids: string[]): Promise<string[]> {
-  const removed = await tx
-    .delete(cartLines)
-    .where(and(eq(cartLines.userId, userId), inArray(cartLines.id, ids)))
-    .returning({ id: cartLines.id });
-  return removed.map(({ id }) => id);
+  return (await deleteLines(tx, { userId, ids })).map(({ id }) => id);
 }

@@ -1,7 +1,8 @@
 import type { Cart } from '@printshop/contract';
 import { sum } from '@printshop/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { cartLines } from '../../db/schema/cart';
 import type { Signer } from '../../signer';
 import { readArtworks } from '../artwork';
@@ -23,14 +24,18 @@ function quantitiesBy(lines: StoredLine[], field: 'sku' | 'transferProductId'): 
   return counts;
 }
 
+const selectLines = prepared((db) =>
+  db
+    .select({ id: cartLines.id, choice: cartLines.choice })
+    .from(cartLines)
+    .where(eq(cartLines.userId, sql.placeholder('userId')))
+    .orderBy(cartLines.position),
+);
+
 /** Prices are never stored in a cart: each read works them out from today's settings and catalog. */
 export async function priceCart(db: Db, userId: string, known?: Settings): Promise<PricedLine[]> {
   const settings = known ?? (await readSettings(db));
-  const lines = await db
-    .select()
-    .from(cartLines)
-    .where(eq(cartLines.userId, userId))
-    .orderBy(cartLines.position);
+  const lines = await selectLines(db, { userId });
   const units = quantitiesBy(lines, 'sku');
   const sheets = await readSheets(
     db,

@@ -2,15 +2,23 @@ import { type Balance, PAGE_SIZE, type Reply } from '@printshop/contract';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { ApiError } from '../../api-error';
 import type { Db, Tx } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { creditBalances as balances, creditEntries } from '../../db/schema/credit';
 
 type Entry = Omit<typeof creditEntries.$inferInsert, 'id'>;
 
 const unheld = sql`${balances.storeCreditCents} + ${balances.cashbackCents} - ${balances.heldCents}`;
 
+const selectBalance = prepared((db) =>
+  db
+    .select()
+    .from(balances)
+    .where(eq(balances.userId, sql.placeholder('userId'))),
+);
+
 /** Includes what is held: a customer has one open checkout at most, and a new one releases it. */
 export async function readBalance(db: Db, userId: string): Promise<Balance> {
-  const [row] = await db.select().from(balances).where(eq(balances.userId, userId));
+  const [row] = await selectBalance(db, { userId });
   const { storeCreditCents = 0, cashbackCents = 0 } = row ?? {};
   return { storeCreditCents, cashbackCents, balanceCents: storeCreditCents + cashbackCents };
 }

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { jwtVerify, SignJWT } from 'jose';
+import { type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../api-error';
+import { prepared } from '../../db/prepared';
 import { sessions } from '../../db/schema/sessions';
 import type { Caller } from '../../http/handle';
 import type { Shop } from '../../shop';
@@ -15,15 +16,32 @@ export const issueAccessToken = ({ signer }: Shop, sessionId: string): Promise<s
     .setExpirationTime('15m')
     .sign(signer.key);
 
-/** The session is looked up on each request, so ending it takes effect at once. */
-export async function identifyCaller({ db, signer }: Shop, request: FastifyRequest): Promise<Caller> {
-  const token = /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const verified = await jwtVerify(token, signer.key, { algorithms: ['HS256'] }).catch(() => undefined);
-  if (!verified?.payload.sub) throw signedOut();
-  const [caller] = await db
+const MAX_REMEMBERED = 10_000;
+/** Checking a signature costs as much as the rest of a small request, so each token's is checked once. */
+const checked = new WeakMap<Shop['signer'], Map<string, JWTPayload>>();
+
+async function sessionIdOf({ signer }: Shop, token: string): Promise<string | undefined> {
+  const known = checked.get(signer) ?? new Map<string, JWTPayload>();
+  let claims = known.get(token);
+  if (!claims) {
+    claims = (await jwtVerify(token, signer.key, { algorithms: ['HS256'] }).catch(() => undefined))?.payload;
+    if (known.size >= MAX_REMEMBERED) known.clear();
+    if (claims) checked.set(signer, known.set(token, claims));
+  }
+  return claims && Date.now() < (claims.exp ?? 0) * 1000 ? claims.sub : undefined;
+}
+
+const selectCaller = prepared((db) =>
+  db
     .select({ sessionId: sessions.id, subjectId: sessions.subjectId, role: sessions.role })
     .from(sessions)
-    .where(eq(sessions.id, verified.payload.sub));
+    .where(eq(sessions.id, sql.placeholder('id'))),
+);
+
+/** The session is looked up on each request, so ending it takes effect at once. */
+export async function identifyCaller(shop: Shop, request: FastifyRequest): Promise<Caller> {
+  const id = await sessionIdOf(shop, /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+  const [caller] = id ? await selectCaller(shop.db, { id }) : [];
   if (!caller) throw signedOut();
   return caller;
 }

@@ -1,7 +1,8 @@
 import type { ShopSettings, TransferProduct } from '@printshop/contract';
-import { desc, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { ShopKind } from '../../config';
 import { type Db, only } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { settingsVersions } from '../../db/schema/settings';
 import { STARTING_SETTINGS } from './starting-settings';
 
@@ -25,21 +26,23 @@ function transferProductsOf({ finishes }: ShopSettings): TransferProduct[] {
 
 let latest: { stamp: string; settings: Settings } | undefined;
 
+const selectLatest = prepared((db) => {
+  const stamp = sql<string>`${settingsVersions.version} || ' ' || ${settingsVersions.createdAt}`;
+  const isLatest = sql`${settingsVersions.version} = (select max(version) from ${settingsVersions})`;
+  return db
+    .select({
+      stamp,
+      version: settingsVersions.version,
+      changed: sql<ShopSettings | null>`case when ${stamp} <> ${sql.placeholder('stamp')} then ${settingsVersions.settings} end`,
+    })
+    .from(settingsVersions)
+    .where(isLatest);
+});
+
 /** Asks the database each time, so every process sees a change at once. The document travels only when it has changed. */
 export async function readSettings(db: Db): Promise<Settings> {
   const known = latest;
-  const stamp = sql<string>`${settingsVersions.version} || ' ' || ${settingsVersions.createdAt}`;
-  const row = only(
-    await db
-      .select({
-        stamp,
-        version: settingsVersions.version,
-        changed: sql<ShopSettings | null>`case when ${stamp} <> ${known?.stamp ?? ''} then ${settingsVersions.settings} end`,
-      })
-      .from(settingsVersions)
-      .orderBy(desc(settingsVersions.version))
-      .limit(1),
-  );
+  const row = only(await selectLatest(db, { stamp: known?.stamp ?? '' }));
   if (!row.changed) return (known as NonNullable<typeof known>).settings;
   const settings = {
     ...row.changed,
