@@ -39,6 +39,7 @@ test('6. Same-day cutoff', async ({ page, pat, owner }) => {
     await button(page, /^Cart/).click();
     await checkOutForPickup(page);
     await payWithCard(page);
+    await expect(text(page, /^Order \d+$/)).toBeVisible();
     await expect(text(page, promise)).toBeVisible();
     expect((await pat.call('listOrders', {})).items[0].sameDay).toBe(sameDay);
   }

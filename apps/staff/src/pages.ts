@@ -1,4 +1,5 @@
 import {
+  FileBadge,
   FileUp,
   IdCard,
   KeyRound,
@@ -75,5 +76,11 @@ export const pages: Page[] = [
     component: lazy(() => import('./catalog/ImportsPage')),
     ownerOnly: true,
     menu: { group: 'Catalog', label: 'Import', icon: FileUp },
+  },
+  {
+    path: '/certificates',
+    component: lazy(() => import('./certificates/CertificatesPage')),
+    ownerOnly: true,
+    menu: { group: 'Customers', label: 'Certificates', icon: FileBadge },
   },
 ];

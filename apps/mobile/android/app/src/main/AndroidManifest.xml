@@ -11,6 +11,7 @@
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
+      <meta-data android:name="com.google.android.gms.wallet.api.enabled" android:value="true" />
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
