@@ -59,6 +59,17 @@ program
   .option('--once', 'fetch what is waiting, then exit')
   .action(async (folder = 'hotfolder', options) => (await import('./hotfolder')).hotfolder(folder, options));
 
+program
+  .command('catalog')
+  .description("manage the shop's products")
+  .command('import <files...>')
+  .description("load the shop's own CSV or XLSX, or SanMar, S&S, Shopify, JDS or stock files")
+  .option('--markup <percent>', "added to a supplier's cost, such as 40")
+  .option('--dry-run', 'show what would change, and change nothing')
+  .option('--json', 'print the report as JSON; with --dry-run, the products as read, without a database')
+  .option('--discontinue-missing', 'discontinue what the file leaves out, even when that is a great deal')
+  .action(async (files, options) => (await import('./catalog-import')).importCatalog(files, options));
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetUpError || error instanceof ApiError ? error.message : error);
   process.exit(1);

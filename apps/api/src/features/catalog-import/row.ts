@@ -70,6 +70,7 @@ export class Row {
     if (text === '' || EMPTY.test(text)) return undefined;
     const bare = text
       .slice(0, 40)
+      .normalize('NFKC')
       .replace(/^(US)?\$\s*|^USD\s*|\s*(\$|USD)$/gi, '')
       .replace(/(?<=\d)[\s'’](?=\d{3}\b)/g, '')
       .replace('−', '-');

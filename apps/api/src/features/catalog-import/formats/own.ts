@@ -22,7 +22,7 @@ const COLUMNS = {
 } satisfies Record<string, Column>;
 
 function kindOf(row: Row): ProductKind | undefined {
-  const kind = headerKey(row.text(COLUMNS.kind));
+  const kind = headerKey(row.text(COLUMNS.kind).normalize('NFKC'));
   if (kind === '') return undefined;
   if (kind === 'apparel') return 'apparel';
   if (/^hardgoods?$/.test(kind)) return 'hardGood';

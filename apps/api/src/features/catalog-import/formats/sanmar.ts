@@ -1,5 +1,5 @@
 import { oneLine, photoUrl, textOfHtml } from '../clean-text';
-import type { Column } from '../row';
+import type { Column, Row } from '../row';
 import { type Format, OUNCES_PER_POUND } from './format';
 
 const COLUMNS = {
@@ -22,6 +22,9 @@ const COLUMNS = {
   quantity: ['quantity', 'quantity'],
 } satisfies Record<string, Column>;
 
+/** The key is a whole number, which a spreadsheet may have written as 62822.0. */
+const skuOf = (row: Row): string => row.code(COLUMNS.sku).replace(/\.0+$/, '');
+
 /** "Brand ® Core Tee. PC54" is "Core Tee": the brand and style number are shown beside the name. */
 function nameOf(title: string, brand: string, styleNumber: string): string {
   const whole = oneLine(textOfHtml(title), 300)
@@ -41,7 +44,7 @@ export const sanmarFormat: Format = {
   read(row, listing) {
     const stock = row.stock(COLUMNS.stock);
     const variant = {
-      sku: row.code(COLUMNS.sku),
+      sku: skuOf(row),
       color: row.text(COLUMNS.color),
       size: row.text(COLUMNS.size),
       priceCents: listing.retailCents(row.cents(COLUMNS.cost), row.optionalCents(COLUMNS.map)),
@@ -74,7 +77,7 @@ export const sanmarStockFormat: Format = {
   name: "SanMar's hourly stock",
   signature: [COLUMNS.sku, COLUMNS.warehouse, COLUMNS.quantity],
   read: (row, listing) =>
-    listing.addCount(row.code(COLUMNS.sku), row.stock(COLUMNS.quantity) ?? 0, {
+    listing.addCount(skuOf(row), row.stock(COLUMNS.quantity) ?? 0, {
       addsUp: true,
       source: 'sanmar',
     }),

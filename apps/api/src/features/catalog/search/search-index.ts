@@ -56,6 +56,7 @@ function weighWords(row: IndexedRow, swatches: Swatch[]): Pick<Entry, 'words' | 
   ];
   const weights = new Map<string, number>();
   for (const [words, weight] of fields) for (const word of words) weights.set(word, weight);
+  if (weights.has('tee') && !weights.has('shirt')) weights.set('shirt', WEIGHT.color);
   return { words: [...weights.keys()], weights: Uint8Array.from(weights.values()) };
 }
 

@@ -1,5 +1,5 @@
 const SYNONYMS: [RegExp, string][] = [
-  [/\bt[- ]?shirts?\b/g, 'tee shirt'],
+  [/\bt[- ]?shirts?\b/g, 'tee'],
   [/\bhood(ed|y)\b/g, 'hoodie'],
   [/\b(ladies|lady|woman)\b/g, 'women'],
   [/\bkids?\b/g, 'youth'],
