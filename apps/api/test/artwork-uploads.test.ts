@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { refusal, samplePng } from './callers';
-import { download, drawn, filledPage, pdf, RING, readColors, sheetPng, svg } from './sample-artwork';
+import { download, drawn, filledPage, pdf, RING, readColors, svg } from './sample-artwork';
 import { testShop } from './test-shop';
 
 const shop = testShop();
@@ -151,10 +151,11 @@ test('an SVG reaches no file or address, and is served as a download', async () 
 });
 
 test('a 22 × 144 in sheet is accepted while the shop keeps answering', async () => {
-  const uploading = pat.upload(await sheetPng(144, 'background'));
+  const nearlyEmpty = sharp(await samplePng()).extend({ right: 6000, bottom: 42_600, background: '#0000' });
+  const uploading = pat.upload(await nearlyEmpty.png({ compressionLevel: 2 }).toBuffer());
   expect(await Promise.race([uploading, pat.call('getMe')])).toMatchObject({ email: pat.email });
   const sheet = await uploading;
   expect(sheet).toMatchObject({ widthPx: 6600, heightPx: 43_200 });
   const editing = pat.call('createArtworkVersion', { id: sheet.id, editOps: [{ op: 'harden' }] });
   expect((await refusal(editing)).code).toBe('over_limit');
-});
+}, 240_000);

@@ -47,14 +47,6 @@ export function pdf(pages, { font = 'Helvetica', imagePx = 1, trailer = '' } = {
 
 export const filledPage = (rgb) => ({ content: `${rgb} rg 0 0 144 144 re f` });
 
-/** A sheet 22 in wide at 300 DPI. `rest` is what follows the first ring: more of them, or clear film. */
-export async function sheetPng(lengthIn, rest: 'repeat' | 'background') {
-  return sharp(await drawn(RING, 3300).png({ compressionLevel: 0 }).toBuffer())
-    .extend({ right: 3300, bottom: 300 * lengthIn - 3300, extendWith: rest, background: '#0000' })
-    .png({ compressionLevel: 2 })
-    .toBuffer();
-}
-
 /** Returns the RGBA at a place given in shares of the picture. */
 export async function readColors(bytes) {
   const { data, info } = await sharp(bytes, { ignoreIcc: true })
