@@ -8,7 +8,7 @@ import { guest, OHIO, refusal, samplePng } from './callers';
 import { testShop } from './test-shop';
 
 const shop = testShop();
-const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 250 });
+const eventually = (check) => vi.waitFor(check, { timeout: 40_000, interval: 250 });
 
 async function anotherDevice({ email, password }) {
   const { call, client } = guest(shop.url);
@@ -125,8 +125,39 @@ describe('deleting an account', () => {
     };
     const order = async () =>
       (await pat.addTransfer({ artworkId: ordered.id, widthIn: 2 })) && pat.pay(delivery);
-    const [canceled, open] = [await order(), await order()];
-    await pat.call('cancelOrder', { id: canceled.id });
+    const canceled = await order();
+    const onSheet = await pat.upload(undefined, 'Quixote.png');
+    const placements = [{ artworkId: onSheet.id, widthIn: 4, xIn: 1, yIn: 1, rotationDeg: 0 }];
+    const { id: transferProductId, gangSizes } = (await pat.call('listTransferProducts')).items.find(
+      ({ pricingMode }) => pricingMode === 'gangSheet',
+    );
+    const sheet = await pat.call('saveGangSheet', {
+      transferProductId,
+      gangSize: gangSizes[0].label,
+      placements,
+      name: SECRET.businessName,
+    });
+    await pat.call('addCartLine', { kind: 'transfer', gangSheetId: sheet.id, quantity: 1 });
+    const open = await order();
+    const certificate = await pat.call('addCertificate', {
+      state: 'OH',
+      businessName: SECRET.businessName,
+      number: '1',
+      expiresOn: '2099-01-01',
+    });
+    await pat.call(
+      'attachCertificateFile',
+      { id: certificate.id },
+      { files: [new File([await samplePng(200)], 'permit.png')] },
+    );
+    const toCancel = [canceled.items[0].id];
+    await owner.call('holdItems', { itemIds: toCancel, message: `Hello, ${SECRET.name}` });
+    await owner.call('refundOrderItems', {
+      itemIds: toCancel,
+      cancel: true,
+      to: 'card',
+      reason: `${SECRET.name} called`,
+    });
     await pat.call(
       'reportProblemWithPhoto',
       { id: open.id, kind: 'other', message: `Call ${SECRET.phone}` },
@@ -147,7 +178,11 @@ describe('deleting an account', () => {
 
     // The paid order is still made and sent.
     const itemIds = open.items.map(({ id }) => id);
-    expect((await owner.printFile(itemIds[0])).length).toBeGreaterThan(0);
+    expect((await owner.printFile(itemIds[1])).length).toBeGreaterThan(0);
+    const run = await owner.call('createPrintRun', { itemIds });
+    await eventually(async () =>
+      expect((await owner.call('getPrintRun', { id: run.id })).status).toBe('done'),
+    );
     expect(await tablesMentioning([STREET])).toEqual([`orders: ${STREET}`]);
     await buyLabel(shop.shop, open.id, itemIds);
     await owner.call('transitionItems', { itemIds, state: 'shipped', trackingNumber: 'BOX' });
@@ -157,6 +192,7 @@ describe('deleting an account', () => {
       STREET,
       pat.email,
       'Secret Mascot',
+      'Quixote',
       'PO-PRIVATE',
       'push-token-of-pat',
       ordered.id,

@@ -3,8 +3,10 @@ import { addMinutes } from '../../clock';
 import { erasures } from '../../db/schema/account';
 import type { Shop } from '../../shop';
 import { deleteLibrary, purgeArtwork } from '../artwork';
+import { purgeSheets } from '../gang-sheets';
 import { anonymizeOrder, completeShippedOrder, finishedAmong } from '../orders';
 import { purgeProduction } from '../production';
+import { forgetRefundReasons } from '../refunds';
 import { purgeLabels } from '../shipping';
 
 const BATCH = 200;
@@ -24,6 +26,7 @@ async function erase(
     for (const id of batch) await completeShippedOrder(shop, id);
     const finished = await finishedAmong(db, batch);
     await purgeLabels(shop, finished);
+    await forgetRefundReasons(db, finished);
     for (const id of finished) {
       await anonymizeOrder(db, id);
       waiting.delete(id);
@@ -45,6 +48,7 @@ export async function finishErasures(shop: Shop): Promise<void> {
   const failures: unknown[] = [];
   for (const erasure of await shop.db.select().from(erasures))
     await erase(shop, erasure).catch((error) => failures.push(error));
+  await purgeSheets(shop);
   await purgeProduction(shop);
   if (failures.length > 0) throw new AggregateError(failures, 'Some deleted accounts could not be cleared');
 }

@@ -1,2 +1,3 @@
 export { outlineOf, outlinesOf } from './outline-of';
+export { purgeSheets } from './purge-sheets';
 export { readSheets, type SheetRow } from './read-sheets';
