@@ -83,7 +83,8 @@ export default function SheetsScreen(): ReactElement {
               onPress={() => navigation.push('SheetBuilder')}
             />
             <Button
-              label="Upload a finished sheet"
+              label="Upload one"
+              spokenAs="Upload a finished sheet"
               icon={FileUp}
               onPress={() => navigation.push('FinishedSheet')}
             />
