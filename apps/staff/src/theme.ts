@@ -51,6 +51,7 @@ export const cssVariables: CSSVariablesResolver = () => ({
   },
   dark: {
     '--page': '#111114',
+    '--mantine-color-anchor': '#FF6FAB',
     '--measure': '#4CC7EA',
     '--success': '#55CF94',
     '--warning': '#F2BC4B',

@@ -70,7 +70,14 @@ export function OrderActions({ orders, subject, maySkip, children }: Props): Rea
   );
 
   return (
-    <Group role="toolbar" aria-label="Actions" className="action-bar" gap={6} p={8}>
+    <Group
+      role="toolbar"
+      aria-label="Actions"
+      className="action-bar"
+      data-only-usable={maySkip}
+      gap={6}
+      p={8}
+    >
       <Text size="xs" fw={600} miw={84} pl={4}>
         {subject}
       </Text>

@@ -55,14 +55,15 @@ interface Props {
 export function OrderTable({ orders, today, isStale }: Props): ReactElement {
   const navigate = useNavigate();
   const open = (order: FloorOrder) => navigate(`/orders/${order.number}`);
-  const rows = useRows(isStale ? [] : orders, open);
+  const rows = useRows(orders, open);
   const products = useQuery('listTransferProducts').data?.items;
   const nameOf = (finishId: string): string => products?.find(({ id }) => id === finishId)?.name ?? finishId;
   const { selected, cursor } = rows;
+  const chosen = selected.length > 0 || !cursor ? selected : [cursor];
   return (
     <Paper withBorder aria-busy={isStale}>
       <OrderActions
-        orders={selected.length > 0 || !cursor ? selected : [cursor]}
+        orders={isStale ? [] : chosen}
         subject={selected.length > 0 || !cursor ? `${selected.length} selected` : `Order ${cursor.number}`}
       />
       <Table.ScrollContainer minWidth={900} type="native">

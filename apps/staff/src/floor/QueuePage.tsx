@@ -65,7 +65,7 @@ export default function QueuePage(): ReactElement {
         />
       </PageHeader>
       <Tabs value={view} onChange={(name) => change({ view: name ?? '' })}>
-        <Tabs.List mb="sm">
+        <Tabs.List mb="sm" style={{ flexWrap: 'nowrap', overflowX: 'auto' }}>
           {QUEUE_VIEWS.map((name) => {
             const count = queue.data?.counts[name] ?? 0;
             return (

@@ -41,7 +41,7 @@ function WaitingCard({
           Make run
         </KeyButton>
       </Group>
-      <Text size="sm" c="dimmed" mb={8}>
+      <Text size="sm" c="dimmed" mt={4} mb={8}>
         {countOf(finish.pieces, 'piece')} in {countOf(finish.orders, 'order')} · first due{' '}
         {formatShopDay(finish.shipDate)}
       </Text>

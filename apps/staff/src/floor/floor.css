@@ -7,6 +7,16 @@
   background: var(--mantine-color-body);
 }
 
+.action-bar[data-only-usable] button:disabled:not([data-loading]) {
+  display: none;
+}
+
+@media (width < 48em) {
+  .action-bar button:disabled:not([data-loading]) {
+    display: none;
+  }
+}
+
 /* A short tick at each inch of film, and a long one at each foot. */
 .film-ruler {
   --inch: calc(100% / var(--inches));

@@ -1,5 +1,7 @@
-body {
-  font-variant-numeric: tabular-nums;
+/* Mantine works out a filled button's label from the light shade, which leaves white on pink in the dark. */
+[data-mantine-color-scheme="dark"]
+  .mantine-Button-root:is([data-variant="filled"], :not([data-variant])):not(:disabled) {
+  color: var(--mantine-color-body);
 }
 
 .tag {
