@@ -140,7 +140,7 @@ test('An operator runs a day from paid to shipped and picked up, by keyboard and
   }
   const { name } = await pat.call('getShop');
   expect(printed[1]).toContain('Corner Tees');
-  for (const words of ['$', name])
+  for (const words of ['$', name.replace('&', '&amp;')])
     expect([printed[1].includes(words), printed[2].includes(words)]).toEqual([false, true]);
 });
 

@@ -16,26 +16,22 @@ export async function finishedRun(staff, itemIds, cut) {
 
 export async function addBlank({ db }, sku, variant = {}) {
   const productId = randomUUID();
-  await db
-    .insert(products)
-    .values({
-      id: productId,
-      kind: 'apparel',
-      brand: '=Northloom',
-      styleNumber: sku,
-      style: 'Tee',
-      name: 'Tee',
-    });
-  await db
-    .insert(variants)
-    .values({
-      sku,
-      productId,
-      color: 'Black',
-      size: 'L',
-      priceCents: 500,
-      stock: 10,
-      weightOz: 6,
-      ...variant,
-    });
+  await db.insert(products).values({
+    id: productId,
+    kind: 'apparel',
+    brand: '=Northloom',
+    styleNumber: sku,
+    style: 'Tee',
+    name: 'Tee',
+  });
+  await db.insert(variants).values({
+    sku,
+    productId,
+    color: 'Black',
+    size: 'L',
+    priceCents: 500,
+    stock: 10,
+    weightOz: 6,
+    ...variant,
+  });
 }
