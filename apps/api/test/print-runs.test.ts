@@ -3,7 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import zxing from '@zxing/library';
+import { BitArray, Code128Reader } from '@zxing/library';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -56,10 +56,10 @@ async function readBarcodes(png) {
     .toBuffer({ resolveWithObject: true });
   const found = new Map();
   for (let y = 0; y < info.height; y += 20) {
-    const row = new zxing.BitArray(info.width);
+    const row = new BitArray(info.width);
     for (let x = 0; x < info.width; x++) if (data[y * info.width + x] < 128) row.set(x);
     try {
-      found.set(new zxing.Code128Reader().decodeRow(y, row).getText(), y / 300);
+      found.set(new Code128Reader().decodeRow(y, row).getText(), y / 300);
     } catch {
       // The reader throws on a row without a barcode.
     }

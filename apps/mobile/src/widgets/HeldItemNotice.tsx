@@ -31,9 +31,14 @@ function ReplaceDesign({
           </Text>
         </Box>
       )}
-      <Box row wrap gap={8}>
-        <UploadButton label="Send new artwork" grow onUploaded={send} />
-        <Button label="From library" icon={Images} grow busy={isRunning} onPress={() => setPicking(true)} />
+      <Box gap={8}>
+        <UploadButton label="Send new artwork" onUploaded={send} />
+        <Button
+          label="Choose from your library"
+          icon={Images}
+          busy={isRunning}
+          onPress={() => setPicking(true)}
+        />
       </Box>
       {error && <Notice tone="error" message={error.message} />}
       {isPicking && <ArtworkPicker onPick={send} onClose={() => setPicking(false)} />}
