@@ -34,6 +34,14 @@ CREATE TABLE "artworks" (
 	CONSTRAINT "artworks_userId_uploadId_unique" UNIQUE("user_id","upload_id")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"details" jsonb NOT NULL,
+	"at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "cart_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -534,6 +542,7 @@ CREATE TABLE "webhook_events" (
 	"received_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carts" ADD CONSTRAINT "carts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "variants" ADD CONSTRAINT "variants_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -573,6 +582,7 @@ ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_f
 CREATE INDEX "artworks_library" ON "artworks" USING btree ("user_id","created_at","id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "artworks_one_latest" ON "artworks" USING btree ("design_id") WHERE "artworks"."standing" = 'latest' and "artworks"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "artworks_design_id_index" ON "artworks" USING btree ("design_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_staff_id_id_index" ON "audit_entries" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_revision_id_index" ON "products" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "variants_product_id_index" ON "variants" USING btree ("product_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import {
+  ChartColumn,
   FileBadge,
   FileUp,
   IdCard,
@@ -7,9 +8,13 @@ import {
   MessageSquareWarning,
   Printer,
   ScanBarcode,
+  ScrollText,
   Search,
+  Settings,
   Shirt,
   Store,
+  TriangleAlert,
+  Users,
 } from 'lucide-react';
 import { lazy } from 'react';
 import type { Page } from './page';
@@ -52,6 +57,37 @@ export const pages: Page[] = [
     path: '/problems',
     component: lazy(() => import('./problems/ProblemsPage')),
     menu: { group: 'Floor', label: 'Problem reports', icon: MessageSquareWarning },
+  },
+  {
+    path: '/customers',
+    component: lazy(() => import('./customers/CustomersPage')),
+    ownerOnly: true,
+    menu: { group: 'Customers', label: 'Customers', icon: Users },
+  },
+  { path: '/customers/:id', component: lazy(() => import('./customers/CustomerPage')), ownerOnly: true },
+  {
+    path: '/dashboard',
+    component: lazy(() => import('./business/DashboardPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Dashboard', icon: ChartColumn },
+  },
+  {
+    path: '/attention',
+    component: lazy(() => import('./business/AttentionPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Needs attention', icon: TriangleAlert },
+  },
+  {
+    path: '/settings',
+    component: lazy(() => import('./settings/SettingsPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Settings', icon: Settings },
+  },
+  {
+    path: '/audit',
+    component: lazy(() => import('./business/AuditPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Audit log', icon: ScrollText },
   },
   {
     path: '/logins',

@@ -12,6 +12,7 @@ export * from './gang-sheets';
 export * from './membership';
 export * from './notifications';
 export * from './orders';
+export * from './owner';
 export * from './problems';
 export * from './production';
 export * from './refunds';

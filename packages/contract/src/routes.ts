@@ -13,6 +13,7 @@ import { gangSheetRoutes } from './gang-sheets';
 import { membershipRoutes } from './membership';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
+import { ownerRoutes } from './owner';
 import { problemRoutes } from './problems';
 import { productionRoutes } from './production';
 import { reorderRoutes } from './reorder';
@@ -42,6 +43,7 @@ export const routes = {
   ...problemRoutes,
   ...productionRoutes,
   ...reorderRoutes,
+  ...ownerRoutes,
   ...shopRoutes,
   ...staffRoutes,
   ...systemRoutes,

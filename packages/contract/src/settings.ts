@@ -56,6 +56,12 @@ const stateTax = z.object({
 /** The settings that customers see. */
 export const publicSettings = z.object({
   name: text(60, "Enter the shop's name."),
+  /** A small PNG, as a data URL. */
+  logo: z
+    .string()
+    .max(80_000)
+    .regex(/^data:image\/png;base64,[\w+/=]+$/)
+    .nullable(),
   address: postalAddress,
   pickupHours: z.object({ opens: timeOfDay, closes: timeOfDay }),
   breaks: z.array(z.object({ minQuantity: z.int().min(2), percentOff: z.int().min(1).max(90) })).max(12),

@@ -3,6 +3,7 @@ import type { Worker } from '../jobs/job-queue';
 import type { Shop } from '../shop';
 import * as account from './account/routes';
 import * as artwork from './artwork/routes';
+import * as audit from './audit/routes';
 import * as cancellation from './cancellation/routes';
 import * as cart from './cart/routes';
 import * as catalog from './catalog/routes';
@@ -14,11 +15,13 @@ import * as gangSheets from './gang-sheets/routes';
 import * as membership from './membership/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
+import * as owner from './owner/routes';
 import * as payments from './payments/routes';
 import * as problems from './problems/routes';
 import * as production from './production/routes';
 import * as rateLimits from './rate-limits/routes';
 import * as reorder from './reorder/routes';
+import * as reports from './reports/routes';
 import * as sessions from './sessions/routes';
 import * as settings from './settings/routes';
 import * as staff from './staff/routes';
@@ -31,6 +34,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   account,
   artwork,
   cancellation,
+  audit,
   cart,
   catalog,
   catalogImport,
@@ -41,11 +45,13 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   membership,
   notifications,
   orders,
+  owner,
   payments,
   problems,
   production,
   rateLimits,
   reorder,
+  reports,
   sessions,
   settings,
   staff,

@@ -1,6 +1,7 @@
 import { API_PREFIX, type Route, routes } from '@printshop/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error';
+import { recordAction } from '../features/audit';
 import { withScratch } from '../features/files';
 import { countAttempt } from '../features/rate-limits';
 import { identifyCaller } from '../features/sessions';
@@ -30,12 +31,27 @@ function parseInput(route: Route, request: FastifyRequest, sent: unknown): unkno
   throw new ApiError('invalid_input', message.endsWith('.') ? message : `${field}: ${message}`, { fields });
 }
 
-export function registerRoute(server: FastifyInstance, shop: Shop, { name, run }: Handler): void {
+export function registerRoute(server: FastifyInstance, shop: Shop, handler: Handler): void {
+  const { name } = handler;
   const route: Route = routes[name];
   if (route.demoOnly && shop.config.kind !== 'demo') return;
   const perMinute = route.perMinute ?? (route.upload && UPLOADS_PER_MINUTE);
   const limit = perMinute ? { name, max: perMinute, perMinutes: 1 } : undefined;
   const identities = new WeakMap<FastifyRequest, object>();
+
+  const isAudited =
+    route.path.startsWith('/staff/') &&
+    route.access !== 'public' &&
+    (route.changes !== undefined || route.reply === 'text/csv');
+  async function runAudited(_shop: Shop, call: { input: unknown; staffId?: string }): Promise<unknown> {
+    const result = await handler.run(shop, call);
+    // The change has been made, so a failure here must not be reported as its failure.
+    await recordAction(shop.db, call.staffId as string, route, call.input as object, result).catch((err) =>
+      shop.log.error({ err, route: name }, 'An action is missing from the audit log'),
+    );
+    return result;
+  }
+  const run = (isAudited ? runAudited : handler.run) as Handler['run'];
 
   server.route({
     method: route.method,

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { fromDrizzle, type JobResult, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
+import { found } from '../api-error';
 import type { Database, Db } from '../db/database';
 import { definedJobs, type Job } from './define-job';
 
 /** Jobs that have used up their retries wait here for the owner. */
-export const FAILED_QUEUE = 'failed';
+const FAILED_QUEUE = 'failed';
 const RETRIES = {
   retryLimit: 8,
   retryDelay: 2,
@@ -39,6 +40,9 @@ export interface JobQueue {
     options?: { afterSeconds: number },
   ): Promise<void>;
   work<Context>(context: Context, workers: Worker<Context>[]): Promise<void>;
+  listFailed(db: Db): Promise<{ id: string; name: string; failedAt: Date }[]>;
+  /** Removes a failed job from the list, and with `retry` runs it again. */
+  takeFailed(tx: Db, id: string, retry: boolean): Promise<void>;
   /** Puts back the jobs that a backup held. */
   resume(jobs: { name: string; data: object }[]): Promise<void>;
   stop(): Promise<void>;
@@ -99,6 +103,22 @@ export async function openJobQueue(database: Database, log: Logger): Promise<Job
           Promise.all(jobs.map(runOne)),
         );
       }
+    },
+
+    async listFailed(db) {
+      const { rows } = await db.execute<{ id: string; name: string; at: string }>(
+        sql`select id, data->>'name' as name, to_json(created_on) as at from pgboss.job where name = ${FAILED_QUEUE} order by created_on desc limit 500`,
+      );
+      return rows.map(({ at, ...job }) => ({ ...job, failedAt: new Date(at) }));
+    },
+
+    async takeFailed(tx, id, retry) {
+      const { rows } = await tx.execute<{ data: Envelope }>(
+        sql`delete from pgboss.job where name = ${FAILED_QUEUE} and id = ${id} returning data`,
+      );
+      const { data } = found(rows[0], 'job');
+      const job = definedJobs.find(({ name }) => name === data.name);
+      if (retry && job) await boss.send(queueOf(job), data, { db: fromDrizzle(tx, sql) });
     },
 
     async resume(jobs) {

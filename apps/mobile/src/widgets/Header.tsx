@@ -15,6 +15,7 @@ import {
   IconButton,
   MAX_PAGE_WIDTH,
   PIGMENT,
+  Picture,
   Tap,
   Text,
   useColors,
@@ -22,14 +23,19 @@ import {
 } from '../ui';
 
 function Brand(): ReactElement {
-  const name = useQuery('getShop').data?.name ?? '';
+  const { name = '', logo } = useQuery('getShop').data ?? {};
+  const { ink } = useColors();
   return (
     <Box row gap={8} style={{ flexShrink: 1 }}>
-      <Svg aria-hidden width={28} height={28} viewBox="0 0 32 32">
-        <Rect width={32} height={32} rx={8} fill={useColors().ink} />
-        <Circle cx={16} cy={16} r={7} fill={PIGMENT.magenta} />
-        <Path d="M16 4v24M4 16h24" stroke={PIGMENT.white} strokeWidth={2} />
-      </Svg>
+      {logo ? (
+        <Picture url={logo} label="" style={{ width: 28, height: 28 }} />
+      ) : (
+        <Svg aria-hidden width={28} height={28} viewBox="0 0 32 32">
+          <Rect width={32} height={32} rx={8} fill={ink} />
+          <Circle cx={16} cy={16} r={7} fill={PIGMENT.magenta} />
+          <Path d="M16 4v24M4 16h24" stroke={PIGMENT.white} strokeWidth={2} />
+        </Svg>
+      )}
       <Text variant="title" numberOfLines={1}>
         {name}
       </Text>

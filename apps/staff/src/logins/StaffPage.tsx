@@ -1,22 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  Alert,
-  Button,
-  Code,
-  Group,
-  Modal,
-  NativeSelect,
-  Paper,
-  Stack,
-  Table,
-  Text,
-  TextInput,
-} from '@mantine/core';
+import { Alert, Button, Code, Group, Modal, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
 import { showFailure } from '@printshop/client';
 import { type NewLogin, routes, type StaffMember } from '@printshop/contract';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { reportFailure, useAction, useQuery } from '../api';
+import { DataTable } from '../parts/DataTable';
 import { Loaded } from '../parts/Loaded';
 import { PageHeader } from '../parts/PageHeader';
 
@@ -100,53 +89,39 @@ export default function StaffPage(): ReactElement {
       )}
       <Loaded query={members}>
         {({ items }) => (
-          <Paper withBorder>
-            <Table.ScrollContainer minWidth={640}>
-              <Table
-                data={{
-                  head: ['Name', 'Email', 'Role', 'Login'],
-                  body: items.map((member) => [
-                    member.name,
-                    member.email,
-                    <NativeSelect
-                      key="role"
-                      size="xs"
-                      w={120}
-                      aria-label={`Role of ${member.name}`}
-                      data={ROLES}
-                      value={member.role}
-                      disabled={member.id === me?.id}
-                      onChange={(event) =>
-                        setRole({ id: member.id, role: event.target.value as StaffMember['role'] }).catch(
-                          reportFailure,
-                        )
-                      }
-                    />,
-                    member.id === me?.id ? (
-                      'You'
-                    ) : (
-                      <Group key="actions" gap="xs">
-                        <Button
-                          size="xs"
-                          variant="default"
-                          onClick={() => setDialog({ kind: 'reset', member })}
-                        >
-                          Reset
-                        </Button>
-                        <Button
-                          size="xs"
-                          variant="default"
-                          onClick={() => setDialog({ kind: 'remove', member })}
-                        >
-                          Remove
-                        </Button>
-                      </Group>
-                    ),
-                  ]),
-                }}
-              />
-            </Table.ScrollContainer>
-          </Paper>
+          <DataTable
+            head={['Name', 'Email', 'Role', 'Login']}
+            body={items.map((member) => [
+              member.name,
+              member.email,
+              <NativeSelect
+                key="role"
+                size="xs"
+                w={120}
+                aria-label={`Role of ${member.name}`}
+                data={ROLES}
+                value={member.role}
+                disabled={member.id === me?.id}
+                onChange={(event) =>
+                  setRole({ id: member.id, role: event.target.value as StaffMember['role'] }).catch(
+                    reportFailure,
+                  )
+                }
+              />,
+              member.id === me?.id ? (
+                'You'
+              ) : (
+                <Group key="actions" gap="xs">
+                  <Button size="xs" variant="default" onClick={() => setDialog({ kind: 'reset', member })}>
+                    Reset
+                  </Button>
+                  <Button size="xs" variant="default" onClick={() => setDialog({ kind: 'remove', member })}>
+                    Remove
+                  </Button>
+                </Group>
+              ),
+            ])}
+          />
         )}
       </Loaded>
       {dialog && (

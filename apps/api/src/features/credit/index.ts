@@ -1,2 +1,2 @@
 export { earnCashback, takeCashbackBack } from './cashback';
-export { addCredit, holdCredit, readBalance, releaseCredit, spendCredit } from './ledger';
+export { addCredit, holdCredit, listCredit, readBalance, releaseCredit, spendCredit } from './ledger';

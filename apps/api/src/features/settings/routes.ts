@@ -2,12 +2,18 @@ import { publicSettings } from '@printshop/contract';
 import { shipPromise, shopDate, shopMoment } from '@printshop/core/calendar';
 import { type Handler, handle } from '../../http/handle';
 import { readSettings } from './read-settings';
+import { saveSettings } from './save-settings';
 
 export const handlers: Handler[] = [
   handle('getShop', async ({ db, config }) => ({
     ...publicSettings.parse(await readSettings(db)),
     isDemo: config.kind === 'demo',
   })),
+  handle('getSettings', async ({ db }) => {
+    const { transferProducts: _derived, ...settings } = await readSettings(db);
+    return settings;
+  }),
+  handle('saveSettings', ({ db }, { input }) => saveSettings(db, input)),
   handle('getCutoff', async ({ db, clock }) => {
     const { calendar } = await readSettings(db);
     const now = clock.now();

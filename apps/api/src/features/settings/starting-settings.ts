@@ -112,6 +112,7 @@ const finishes: Finish[] = [
 /** What a new shop starts with. Its owner changes them in the back office. */
 export const STARTING_SETTINGS: Omit<ShopSettings, 'confirmed'> = {
   name: 'Proof & Press',
+  logo: null,
   address: { name: 'Proof & Press', line1: '100 Printers Row', city: 'Columbus', state: 'OH', zip: '43215' },
   pickupHours: { opens: '09:00', closes: '17:00' },
   carrierPickup: '17:30',

@@ -1,0 +1,56 @@
+import type { AuditEntry, Route } from '@printshop/contract';
+import { eq, inArray } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { auditEntries } from '../../db/schema/audit';
+import { orderItems, orders } from '../../db/schema/orders';
+
+/** Text that names a choice or a thing, and so cannot hold a customer's words. */
+const PLAIN_FIELDS = ['id', 'state', 'status', 'to', 'from', 'role', 'cut', 'kind', 'tierId', 'finishId'];
+const MAX_ORDERS_NAMED = 40;
+
+async function orderNumbersOf(
+  db: Db,
+  { id, itemIds = [] }: { id?: string; itemIds?: string[] },
+): Promise<number[]> {
+  if (!id && itemIds.length === 0) return [];
+  const ofItems = db
+    .select({ id: orderItems.orderId })
+    .from(orderItems)
+    .where(inArray(orderItems.id, itemIds));
+  const rows = await db
+    .select({ number: orders.number })
+    .from(orders)
+    .where(itemIds.length > 0 ? inArray(orders.id, ofItems) : eq(orders.id, id as string))
+    .orderBy(orders.number)
+    .limit(MAX_ORDERS_NAMED);
+  return rows.map((row) => row.number);
+}
+
+/** Called for every staff route that changed or exported something, so no feature has to remember to. */
+export async function recordAction(
+  db: Db,
+  staffId: string,
+  route: Route,
+  input: object = {},
+  reply: unknown,
+): Promise<void> {
+  const { changed, email } = (reply ?? {}) as { changed?: string[]; email?: string };
+  const details: AuditEntry['details'] = {};
+  if (Array.isArray(changed)) details.changed = changed.join(', ');
+  else
+    for (const [field, value] of Object.entries(input)) {
+      if (Array.isArray(value)) details[field === 'itemIds' ? 'items' : field] = value.length;
+      else if (
+        typeof value === 'string'
+          ? PLAIN_FIELDS.includes(field)
+          : ['number', 'boolean'].includes(typeof value)
+      )
+        details[field] = value;
+    }
+  if (email && route.path.startsWith('/staff/members')) details.login = email;
+  const numbers = await orderNumbersOf(db, input);
+  if (numbers.length > 0) details.orders = numbers.join(', ');
+  await db
+    .insert(auditEntries)
+    .values({ staffId, action: route.summary.split(/[.,;:]/)[0] as string, details });
+}

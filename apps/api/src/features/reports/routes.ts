@@ -1,0 +1,24 @@
+import { Readable } from 'node:stream';
+import type { Db } from '../../db/database';
+import { type Handler, handle } from '../../http/handle';
+import { readSettings } from '../settings';
+import { ordersCsv, taxCsv } from './exports';
+import type { Period } from './period';
+import { readDashboard } from './read-dashboard';
+
+const CSV = 'text/csv; charset=utf-8';
+
+const periodOf = async (db: Db, days: Omit<Period, 'timeZone'>): Promise<Period> => ({
+  ...days,
+  timeZone: (await readSettings(db)).calendar.timeZone,
+});
+
+export const handlers: Handler[] = [
+  handle('getDashboard', (shop, { input }) => readDashboard(shop, input.days)),
+  handle('exportOrders', async ({ db }, { input, reply }) =>
+    reply.type(CSV).send(Readable.from(ordersCsv(db, await periodOf(db, input)))),
+  ),
+  handle('exportTax', async ({ db }, { input, reply }) =>
+    reply.type(CSV).send(await taxCsv(db, await periodOf(db, input))),
+  ),
+];

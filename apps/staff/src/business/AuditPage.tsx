@@ -1,0 +1,68 @@
+import { NativeSelect, Text } from '@mantine/core';
+import type { AuditEntry } from '@printshop/contract';
+import { formatCents } from '@printshop/core';
+import { ScrollText } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useQuery } from '../api';
+import { useUrlState } from '../floor/use-url-state';
+import { DataTable } from '../parts/DataTable';
+import { Empty } from '../parts/Empty';
+import { formatMoment } from '../parts/format';
+import { Loaded } from '../parts/Loaded';
+import { PageHeader } from '../parts/PageHeader';
+import { Pager } from '../parts/Pager';
+
+const describe = (details: AuditEntry['details']): string =>
+  Object.entries(details)
+    .map(([field, value]) =>
+      field.endsWith('Cents') ? `${field.slice(0, -5)}: ${formatCents(Number(value))}` : `${field}: ${value}`,
+    )
+    .join(' · ');
+
+export default function AuditPage(): ReactElement {
+  const [url, change] = useUrlState();
+  const page = Number(url.page) || 1;
+  const log = useQuery(
+    'listAudit',
+    { page, staffId: url.by || undefined },
+    { refetchOnMountOrArgChange: true },
+  );
+  const members = useQuery('listStaff').data?.items ?? [];
+  return (
+    <>
+      <PageHeader title="Audit log">
+        <NativeSelect
+          aria-label="Who"
+          value={url.by ?? ''}
+          onChange={(event) => change({ by: event.target.value })}
+          data={[
+            { value: '', label: 'Everyone' },
+            ...members.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </PageHeader>
+      <Loaded query={log}>
+        {({ items, total }) =>
+          total === 0 ? (
+            <Empty icon={ScrollText} message="Every change that staff make is listed here." />
+          ) : (
+            <>
+              <DataTable
+                head={['When', 'Who', 'What', 'Details']}
+                body={items.map((entry) => [
+                  formatMoment(entry.at),
+                  entry.staffName,
+                  entry.action,
+                  <Text key="details" size="xs" c="dimmed">
+                    {describe(entry.details)}
+                  </Text>,
+                ])}
+              />
+              <Pager total={total} page={page} onChange={(to) => change({ page: String(to) })} />
+            </>
+          )
+        }
+      </Loaded>
+    </>
+  );
+}
