@@ -43,17 +43,24 @@ export async function* ordersCsv(db: Db, period: Period): AsyncGenerator<string>
     after = last.order.number;
     yield toCsv(
       rows.map(({ order, user, paidOn, refundedCents }) => [
-        ...[String(order.number), paidOn, ORDER_STATUS_LABELS[order.status]],
-        ...[user?.name ?? 'Deleted account', user?.businessName ?? null, user?.email ?? null, order.poNumber],
-        ...[order.shippingMethod ?? 'Pickup', order.address?.state ?? null, order.shipDate],
-        ...[
-          order.subtotalCents,
-          order.discountCents,
-          order.handlingCents,
-          order.shippingCents,
-          order.taxCents,
-        ],
-        ...[order.creditAppliedCents, order.totalCents, refundedCents],
+        String(order.number),
+        paidOn,
+        ORDER_STATUS_LABELS[order.status],
+        user?.name ?? 'Deleted account',
+        user?.businessName ?? null,
+        user?.email ?? null,
+        order.poNumber,
+        order.shippingMethod ?? 'Pickup',
+        order.address?.state ?? null,
+        order.shipDate,
+        order.subtotalCents,
+        order.discountCents,
+        order.handlingCents,
+        order.shippingCents,
+        order.taxCents,
+        order.creditAppliedCents,
+        order.totalCents,
+        refundedCents,
       ]),
     );
   }

@@ -1,0 +1,44 @@
+import { DEMO_PASSWORD } from '../scripts/spawn-shop';
+import { button, expect, field, test, text } from './fixtures';
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+test('an owner previews a fee, saves it, credits a customer, and finds both in the audit log', async ({
+  page,
+  pat,
+  owner,
+}) => {
+  const before = await owner.call('getSettings');
+  await page.goto('/staff/settings');
+  await field(page, 'Email').fill('owner@demo.test');
+  await field(page, 'Password').fill(DEMO_PASSWORD);
+  await button(page, 'Sign in').click();
+
+  await page.getByRole('tab', { name: 'Fees and discounts' }).click();
+  await field(page, 'Handling per order').fill('3.35');
+  await expect(
+    page.getByRole('region', { name: 'Price preview' }).getByRole('row', { name: /^DTF/ }),
+  ).toContainText('$26.50$27.35');
+  await button(page, 'Save settings').click();
+  await expect(text(page, 'Settings saved.')).toBeVisible();
+  const saved = await owner.call('getSettings');
+  expect(saved.handling.feeCents).toBe(335);
+
+  await page.getByRole('link', { name: 'Customers' }).click();
+  await page.getByRole('row', { name: pat.email }).getByRole('link').click();
+  await button(page, 'Adjust').click();
+  await field(page, 'Amount in dollars').fill('8.20');
+  await field(page, 'Reason').fill('Late parcel');
+  await button(page, 'Adjust credit').click();
+  await expect(page.getByRole('region', { name: 'Credit' })).toContainText('$8.20');
+
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  await expect(text(page, 'amount: $8.20')).toBeVisible();
+  await expect(text(page, 'changed: handling')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Dashboard' }).click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Tax by state CSV').click();
+  expect((await download).suggestedFilename()).toMatch(/^tax-.*\.csv$/);
+  await owner.call('saveSettings', { ...before, version: saved.version });
+});
