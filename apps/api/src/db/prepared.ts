@@ -1,8 +1,13 @@
+import { type Placeholder, sql } from 'drizzle-orm';
 import type { Db } from './database';
 
 interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
+
+/** A placeholder of the same name for each column of an insert. A JSON or time column must not be given null. */
+export const placeholders = <Name extends string>(...names: Name[]): Record<Name, Placeholder> =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<string, Placeholder>;
 
 let count = 0;
 

@@ -103,7 +103,7 @@ function Row({
         )}
       </Table.Td>
       <Table.Td>
-        <Badge variant="light" color={COLORS[status]}>
+        <Badge miw="max-content" variant="light" color={COLORS[status]}>
           {CERTIFICATE_STATUS_LABELS[status]}
         </Badge>
         <Text size="xs" c="dimmed">

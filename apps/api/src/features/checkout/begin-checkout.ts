@@ -1,8 +1,9 @@
 import type { CheckoutStatus } from '@printshop/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { ApiError, found } from '../../api-error';
 import { addMinutes } from '../../clock';
 import { only, type Tx } from '../../db/database';
+import { placeholders, prepared } from '../../db/prepared';
 import { checkouts, quotes } from '../../db/schema/checkout';
 import type { Shop } from '../../shop';
 import { lockCart } from '../cart';
@@ -20,12 +21,29 @@ type Outcome =
   | { inTheWay: Checkout }
   | { outdated: QuoteRow; code: 'quote_expired' | 'quote_changed' };
 
-async function tryToBegin(tx: Tx, now: Date, userId: string, quoteId: string): Promise<Outcome> {
-  const cartVersion = await lockCart(tx, userId);
-  const [row] = await tx
+const theQuote = eq(quotes.id, sql.placeholder('quoteId'));
+const selectQuote = prepared((db) =>
+  db
     .select()
     .from(quotes)
-    .where(and(eq(quotes.id, quoteId), eq(quotes.userId, userId)));
+    .where(and(theQuote, eq(quotes.userId, sql.placeholder('userId')))),
+);
+const linkQuote = prepared((db) =>
+  db
+    .update(quotes)
+    .set({ checkoutId: sql`${sql.placeholder('checkoutId')}` })
+    .where(theQuote),
+);
+const insertCheckout = prepared((db) =>
+  db
+    .insert(checkouts)
+    .values({ status: 'open', ...placeholders('userId', 'sale', 'fingerprint', 'cartVersion', 'expiresAt') })
+    .returning(),
+);
+
+async function tryToBegin(tx: Tx, now: Date, userId: string, quoteId: string): Promise<Outcome> {
+  const cartVersion = await lockCart(tx, userId);
+  const [row] = await selectQuote(tx, { quoteId, userId });
   const quote = found(row, 'quote');
   const earlier = quote.checkoutId ? await readCheckout(tx, userId, quote.checkoutId) : undefined;
   if (earlier?.status === 'paid') return { begun: earlier };
@@ -47,14 +65,9 @@ async function tryToBegin(tx: Tx, now: Date, userId: string, quoteId: string): P
     );
     await holdCredit(tx, userId, sale.totals.creditAppliedCents);
     const expiresAt = addMinutes(now, basis.settings.holdMinutes);
-    checkout = only(
-      await tx
-        .insert(checkouts)
-        .values({ userId, status: 'open', sale, fingerprint, cartVersion, expiresAt })
-        .returning(),
-    );
+    checkout = only(await insertCheckout(tx, { userId, sale, fingerprint, cartVersion, expiresAt }));
   }
-  await tx.update(quotes).set({ checkoutId: checkout.id }).where(eq(quotes.id, quoteId));
+  await linkQuote(tx, { quoteId, checkoutId: checkout.id });
   return { begun: checkout };
 }
 

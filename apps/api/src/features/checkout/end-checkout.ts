@@ -1,6 +1,7 @@
 import { shipPromise } from '@printshop/core/calendar';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { checkouts } from '../../db/schema/checkout';
 import type { Shop } from '../../shop';
 import { lockCart, removeLines } from '../cart';
@@ -12,6 +13,20 @@ import { recordTax } from '../tax';
 import { receiptJob } from './mail-receipt';
 import type { Checkout } from './read-checkout';
 
+const endOpen = prepared((db) =>
+  db
+    .update(checkouts)
+    .set({ status: sql`${sql.placeholder('status')}` })
+    .where(
+      and(
+        eq(checkouts.id, sql.placeholder('id')),
+        eq(checkouts.status, 'open'),
+        sql`${checkouts.paymentId} is not distinct from ${sql.placeholder('paymentId')}`,
+      ),
+    )
+    .returning({ id: checkouts.id }),
+);
+
 // An open checkout ends in one of these two ways, once. Each returns false when it had ended or changed first.
 
 async function claim(
@@ -20,13 +35,7 @@ async function claim(
   status: 'paid' | 'closed',
 ): Promise<boolean> {
   await lockCart(tx, userId);
-  const samePayment = paymentId ? eq(checkouts.paymentId, paymentId) : isNull(checkouts.paymentId);
-  const claimed = await tx
-    .update(checkouts)
-    .set({ status })
-    .where(and(eq(checkouts.id, id), eq(checkouts.status, 'open'), samePayment))
-    .returning({ id: checkouts.id });
-  return claimed.length > 0;
+  return (await endOpen(tx, { id, paymentId, status })).length > 0;
 }
 
 export function makeOrder(shop: Shop, checkout: Checkout, paidAt: Date): Promise<boolean> {

@@ -3,6 +3,7 @@ import { finishTotals, priceGoods, sum } from '@printshop/core';
 import { ApiError, invalidField } from '../../api-error';
 import { addMinutes } from '../../clock';
 import { only } from '../../db/database';
+import { placeholders, prepared } from '../../db/prepared';
 import type { Sale } from '../../db/sale';
 import { quotes } from '../../db/schema/checkout';
 import { ProviderError } from '../../providers/provider-error';
@@ -10,6 +11,13 @@ import type { Tax, TaxRequest } from '../../providers/tax/tax-provider';
 import type { Shop } from '../../shop';
 import { offerRates } from '../shipping';
 import { readBasis } from './read-basis';
+
+const insertQuote = prepared((db) =>
+  db
+    .insert(quotes)
+    .values(placeholders('userId', 'request', 'sale', 'fingerprint', 'expiresAt'))
+    .returning({ quoteId: quotes.id }),
+);
 
 const calculateTax = ({ tax, log }: Shop, request: TaxRequest): Promise<Tax> =>
   tax.calculate(request).catch((err: unknown) => {
@@ -75,10 +83,7 @@ export async function quoteCart(shop: Shop, userId: string, request: QuoteReques
 
   const expiresAt = addMinutes(now, settings.quoteMinutes);
   const { quoteId } = only(
-    await shop.db
-      .insert(quotes)
-      .values({ userId, request, sale, fingerprint: basis.fingerprint, expiresAt })
-      .returning({ quoteId: quotes.id }),
+    await insertQuote(shop.db, { userId, request, sale, fingerprint: basis.fingerprint, expiresAt }),
   );
   return {
     quoteId,

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useQuery } from '../../data/api';
 import { useOffline } from '../../data/connection';
 import { useOpenTab } from '../../data/navigation';
-import { Button, Card, EmptyState } from '../../ui';
+import { Button, Card, EmptyState, useIsWide } from '../../ui';
 import { Pending } from '../../widgets/Pending';
 import { ReorderChanges } from '../../widgets/ReorderChanges';
 import { Screen } from '../../widgets/Screen';
@@ -34,6 +34,9 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
   const blocker = isLoading ? undefined : blockerOf(cart.data, delivery, isOffline);
   const { query, quote, change } = useQuote(cart, delivery.request, isLoading || blocker !== undefined);
   const hasBlanks = lines.some((line) => line.kind === 'blank');
+  // A wide window has room for the totals beside the choices that make them.
+  const isWide = useIsWide();
+  const deliverySection = <DeliverySection delivery={delivery} quote={quote} hasBlanks={hasBlanks} />;
 
   return (
     <Screen
@@ -44,7 +47,7 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
           <Pending of={loading} heights={[160, 200]} />
         ) : (
           <>
-            <DeliverySection delivery={delivery} quote={quote} hasBlanks={hasBlanks} />
+            {!isWide && deliverySection}
             {!quote && blocker === undefined && <Pending of={[query]} heights={[200]} />}
             <OrderOptions delivery={delivery} quote={quote} />
             {quote ? (
@@ -61,7 +64,7 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
         <CheckoutBar
           quote={quote}
           isQuoting={query.isFetching}
-          blocker={blocker ?? (query.error && 'There is no total yet. See why under Delivery.')}
+          blocker={blocker ?? (query.error && 'There is no total yet. See why above.')}
           change={change}
         />
       }
@@ -69,6 +72,7 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
       <ReorderChanges lines={lines} />
       <CartLines lines={lines} />
       <Button kind="quiet" label="Add something else" onPress={() => openTab('Home')} />
+      {isWide && !isLoading && deliverySection}
     </Screen>
   );
 }
