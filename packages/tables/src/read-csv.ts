@@ -11,7 +11,7 @@ async function* readText(path: string, onProgress?: OnProgress): AsyncGenerator<
   const { size } = await stat(path);
   const decoder = new TextDecoder();
   let read = 0;
-  for await (const bytes of createReadStream(path, { highWaterMark: 256 * 1024 })) {
+  for await (const bytes of createReadStream(path)) {
     read += bytes.length;
     onProgress?.(read / size);
     yield decoder.decode(bytes, { stream: true });

@@ -1,7 +1,8 @@
 // Outside the kit's index, so that only screens with long lists load FlashList.
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Box } from './Box';
 import { MAX_PAGE_WIDTH, useIsWide } from './theme';
 
@@ -23,13 +24,34 @@ export function List<Item extends { id: string }>({
   header,
   empty,
   onEndReached,
-}: Props<Item>): ReactElement {
+}: Props<Item>): ReactElement | null {
   const { width } = useWindowDimensions();
   const gutter = useIsWide() ? 24 : 16;
   const contentWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * gutter;
   const columns = minColumnWidth ? Math.max(1, Math.floor(contentWidth / minColumnWidth)) : 1;
+
+  const list = useRef<FlashListRef<Item>>(null);
+  const place = useRef<{ index: number; viewOffset: number }>(undefined);
+  const [start, setStart] = useState(place.current);
+  // A browser gives a covered screen no size, at which FlashList loses its place and mounts every row.
+  // So there the list is dropped while covered, and starts again where it was.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  if (isCovered && start !== place.current) setStart(place.current);
+  if (isCovered) return null;
+
+  function keepPlace(scrolledY: number): void {
+    if (!list.current) return;
+    const index = list.current.getFirstVisibleIndex();
+    const rowY = list.current.getFirstItemOffset() + (list.current.getLayout(index)?.y ?? 0);
+    place.current = scrolledY > 0 ? { index, viewOffset: scrolledY - rowY } : undefined;
+  }
+
   return (
     <FlashList
+      ref={list}
+      initialScrollIndex={start && start.index < items.length ? start.index : undefined}
+      initialScrollIndexParams={start}
+      onScroll={({ nativeEvent }) => keepPlace(nativeEvent.contentOffset.y)}
       key={columns}
       data={items}
       numColumns={columns}

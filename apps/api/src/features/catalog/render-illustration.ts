@@ -1,16 +1,10 @@
-const MAX_KEPT = 1500;
-const kept = new Map<string, Promise<Buffer>>();
+import { keepRecent } from './keep-recent';
 
-/** A 480 × 600 PNG of one of the shop's own drawings. Recent ones are kept. */
-export function renderIllustration(key: string, draw: () => string): Promise<Buffer> {
-  const png =
-    kept.get(key) ??
-    import('sharp').then(({ default: sharp }) =>
-      sharp(Buffer.from(draw())).resize(480, 600).png().toBuffer(),
-    );
-  kept.delete(key);
-  kept.set(key, png);
-  const [oldest] = kept.keys();
-  if (kept.size > MAX_KEPT && oldest) kept.delete(oldest);
-  return png;
-}
+const recent = keepRecent<Promise<Buffer>>(500);
+
+/** A 480 × 600 PNG of one of the shop's own drawings. */
+export const renderIllustration = (key: string, draw: () => string): Promise<Buffer> =>
+  recent(key, async () => {
+    const { default: sharp } = await import('sharp');
+    return sharp(Buffer.from(draw())).resize(480, 600).png().toBuffer();
+  });

@@ -7,7 +7,10 @@ import { currentIndex } from './search/current-index';
 import { searchProducts } from './search/search-products';
 
 export const handlers: Handler[] = [
-  handle('searchProducts', async ({ db }, { input }) => searchProducts(await currentIndex(db), input)),
+  handle('searchProducts', async ({ db }, { input }) => {
+    const index = await currentIndex(db);
+    return index.recentResults(JSON.stringify(input), () => searchProducts(index, input));
+  }),
   handle('getProduct', ({ db }, { input }) => readProduct(db, input.id)),
   handle('getCatalogSummary', async ({ db }) => {
     const { summary } = await currentIndex(db);

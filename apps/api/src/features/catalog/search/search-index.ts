@@ -1,7 +1,8 @@
-import { FACETS, type FacetName, type Reply, type Swatch } from '@printshop/contract';
+import { FACETS, type FacetName, type ProductResults, type Reply, type Swatch } from '@printshop/contract';
 import { COLOR_FAMILIES, compareSizes } from '@printshop/core/blanks';
 import type { products } from '../../../db/schema/catalog';
 import { describeProduct, swatchesOf } from '../describe-product';
+import { keepRecent } from '../keep-recent';
 import { buildTextIndex, type TextIndex, WEIGHT } from './text-index';
 import { styleNumberAliases, wordsOf } from './words';
 
@@ -99,6 +100,8 @@ export interface SearchIndex {
   /** Each facet's numbers, in the order that people expect its values. */
   facetOrders: Record<FacetName, number[]>;
   summary: Reply<'getCatalogSummary'>['items'];
+  /** Customers ask much the same things. A change makes a new index, so these are never stale. */
+  recentResults: (key: string, search: () => ProductResults) => ProductResults;
 }
 
 const byName = new Intl.Collator('en-US').compare;
@@ -111,6 +114,7 @@ const COMPARE: Record<FacetName, (a: string, b: string) => number> = {
   size: compareSizes,
 };
 const MAIN_STYLES = 12;
+const KEPT_RESULTS = 500;
 
 function summarize(entries: Entry[]): SearchIndex['summary'] {
   return (['apparel', 'hardGood'] as const).flatMap((kind) => {
@@ -145,5 +149,6 @@ export function buildSearchIndex(unsorted: Iterable<Entry>, numberings: Numberin
       return [...values.keys()].sort((a, b) => COMPARE[facet](values[a] ?? '', values[b] ?? ''));
     }),
     summary: summarize(entries),
+    recentResults: keepRecent(KEPT_RESULTS),
   };
 }

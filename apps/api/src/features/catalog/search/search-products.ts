@@ -67,6 +67,8 @@ class Sieve {
     if (!isBrand && !isStyle) return NONE;
     const isProduct = isBrand && isStyle;
     const { offers } = entry;
+    const { minCents, maxCents } = this;
+    const sizePasses = size.passes;
     let fromCents = NONE;
     for (let at = 0, swatch = 0; at < offers.length; swatch += 1) {
       const colorId = offers[at] as number;
@@ -79,13 +81,17 @@ class Sieve {
       for (at += 3; at < end; at += 2) {
         const sizeId = offers[at] as number;
         const cents = offers[at + 1] as number;
-        const isPrice = cents >= this.minCents && cents <= this.maxCents;
+        const isPrice = cents >= minCents && cents <= maxCents;
         if (countsVariants && isPrice) size.count(sizeId, position);
-        if (size.passes[sizeId] === 0) continue;
+        if (sizePasses[sizeId] === 0) continue;
         if (isPrice && cents < colorFromCents) colorFromCents = cents;
-        if (countsVariants && cents < this.lowestCents) this.lowestCents = cents;
-        if (countsVariants && cents > this.highestCents) this.highestCents = cents;
+        if (countsVariants) {
+          if (cents < this.lowestCents) this.lowestCents = cents;
+          if (cents > this.highestCents) this.highestCents = cents;
+        } else if (isPrice && !(isColor && isFamily)) break;
       }
+      // For a color that is not chosen, one passing variant is enough to count it.
+      at = end;
       if (colorFromCents === NONE) continue;
       if (isProduct && isFamily) color.count(colorId, position);
       if (isProduct && isColor) colorFamily.count(familyId, position);
