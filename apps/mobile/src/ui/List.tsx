@@ -1,10 +1,16 @@
 // Outside the kit's index, so that only screens with long lists load FlashList.
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { Box } from './Box';
 import { MAX_PAGE_WIDTH, useIsWide } from './theme';
+
+/** The first row in view, and how far the list is scrolled past its top. */
+interface Place {
+  index: number;
+  viewOffset: number;
+}
 
 interface Props<Item> {
   items: readonly Item[];
@@ -31,12 +37,14 @@ export function List<Item extends { id: string }>({
   const columns = minColumnWidth ? Math.max(1, Math.floor(contentWidth / minColumnWidth)) : 1;
 
   const list = useRef<FlashListRef<Item>>(null);
-  const place = useRef<{ index: number; viewOffset: number }>(undefined);
-  const [start, setStart] = useState(place.current);
+  const place = useRef<Place>(undefined);
+  const [start, setStart] = useState<Place>();
   // A browser gives a covered screen no size, at which FlashList loses its place and mounts every row.
   // So there the list is dropped while covered, and starts again where it was.
   const isCovered = !useIsFocused() && Platform.OS === 'web';
-  if (isCovered && start !== place.current) setStart(place.current);
+  useEffect(() => {
+    if (isCovered) setStart(place.current);
+  }, [isCovered]);
   if (isCovered) return null;
 
   function keepPlace(scrolledY: number): void {
