@@ -43,7 +43,7 @@ export async function signIn(page, { email, password }) {
   await page.goto('/sign-in');
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
-  await button(page, 'Sign in').click();
+  await button(page.getByRole('main'), 'Sign in').click();
   await expect(button(page, 'Account')).toBeVisible();
 }
 

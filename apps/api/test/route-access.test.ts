@@ -22,6 +22,7 @@ beforeAll(async () => {
 const OPEN = `
   health openApi getFile getShop getCutoff listTransferProducts getAppServices
   searchProducts getProduct getCatalogSummary getIllustration downloadData getReceipt
+  receiveStripeEvent receiveEasyPostEvent
   register signIn refresh signOut requestPasswordReset resetPassword staffSignIn staffRefresh staffSignOut
 `;
 
