@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { spawnShop } from './spawn-shop';
 
-const shop = await spawnShop();
+const shop = await spawnShop({}, ['demo']);
 const jest = spawn(
   process.execPath,
   ['node_modules/jest/bin/jest.js', '--config', 'apps/mobile/jest.config.js', ...process.argv.slice(2)],

@@ -1,29 +1,23 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { getGenericPassword } from 'react-native-keychain';
 import notifee from 'react-native-notify-kit';
 import { request } from 'react-native-permissions';
 import { App } from '../src/app/App';
-
-configure({ asyncUtilTimeout: 60_000 });
-// Replies from a real server arrive outside act().
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
+import { client } from '../src/data/api';
+import { tap, type } from './steps';
 
 const ICON = pathToFileURL(
   resolve(__dirname, '../ios/PrintShop/Images.xcassets/AppIcon.appiconset/icon.png'),
 ).href;
 
-const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 test('a new customer goes from a photo to a paid order, and is still signed in after a restart', async () => {
-  launchImageLibrary.mockResolvedValue({ assets: [{ uri: ICON, fileName: 'mark.png', type: 'image/png' }] });
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: ICON, fileName: 'Café mark.png', type: 'image/png' }],
+  });
   const app = await render(<App />);
 
   await tap('DTF transfers', 'link');
@@ -43,6 +37,7 @@ test('a new customer goes from a photo to a paid order, and is still signed in a
   }
   await tap('Photos');
   await screen.findByText('$3.00 each');
+  expect((await client.call('listArtwork', {})).items[0].name).toMatch(/^Café mark/);
   expect(request).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 0);
   await tap('Add to cart');
 
@@ -62,6 +57,3 @@ test('a new customer goes from a photo to a paid order, and is still signed in a
   await tap(/^Order \d+, Paid/);
   expect(await screen.findByText(/DTF · 10 × 10 in/)).toBeOnTheScreen();
 });
-
-// Lets the store's last batched update fire before Jest removes its timers.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 500)));

@@ -1,10 +1,10 @@
 import * as fcm from '@react-native-firebase/messaging';
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { TurboModuleRegistry } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { App } from '../src/app/App';
 import { client } from '../src/data/api';
-import { storage } from '../src/platform/storage';
+import { keepSession } from './steps';
 
 jest.mock('@react-native-firebase/messaging', () => ({
   getMessaging: jest.fn(),
@@ -15,10 +15,7 @@ jest.mock('@react-native-firebase/messaging', () => ({
   onNotificationOpenedApp: jest.fn(),
 }));
 
-configure({ asyncUtilTimeout: 60_000 });
-
 test('a message that both the poll and FCM deliver is shown once, and a tap opens it', async () => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // The library's own mock lacks it.
   notifee.setNotificationConfig = jest.fn();
   const { get } = TurboModuleRegistry;
@@ -38,8 +35,7 @@ test('a message that both the poll and FCM deliver is shown once, and a tap open
     await call('staffSignIn', { email: 'owner@demo.test', password: 'demo-password' }),
   );
   await call('grantCredit', { id: session.user.id, amountCents: 500, reason: 'Welcome' });
-  await client.startSession(session);
-  storage.write('session', JSON.stringify({ userId: session.user.id }));
+  await keepSession(session);
   const [{ id, title, body }] = (await call('listNotifications', {})).items;
   const shownIds = () => notifee.displayNotification.mock.calls.map(([shown]) => shown.id);
 
@@ -61,6 +57,3 @@ test('a message that both the poll and FCM deliver is shown once, and a tap open
   expect(await screen.findByText(title)).toBeOnTheScreen();
   await waitFor(async () => expect((await call('listNotifications', {})).unread).toBe(0));
 });
-
-// Lets the store's last batched update fire before Jest removes its timers.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 500)));

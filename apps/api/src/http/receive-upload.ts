@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
+import { unescape as percentDecode } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { Route } from '@printshop/contract';
 import type { FastifyRequest } from 'fastify';
@@ -7,6 +8,12 @@ import { ApiError, invalidField } from '../api-error';
 import type { ReceivedFile } from './handle';
 
 const FORM_OVERHEAD_BYTES = 1024 * 1024;
+
+/** React Native percent-encodes a file's name. One such as "100% cotton" is left as it is. */
+function plainName(sent: string): string {
+  const decoded = percentDecode(sent);
+  return encodeURIComponent(decoded) === sent ? decoded : sent;
+}
 
 /** Streams a multipart body into `folder`. */
 export async function receiveUpload(
@@ -32,7 +39,7 @@ export async function receiveUpload(
       const written = createWriteStream(path);
       await pipeline(part.file, written);
       if (part.file.truncated) throw tooLarge();
-      files.push({ path, name: part.filename ?? '', bytes: written.bytesWritten });
+      files.push({ path, name: plainName(part.filename ?? ''), bytes: written.bytesWritten });
     }
   } catch (error) {
     // A failed write to our own disk is not the sender's fault.

@@ -80,7 +80,8 @@ export function Navigator(): ReactElement {
       onStateChange={reportScreen}
       theme={{ ...DefaultTheme, dark: useIsDark(), colors }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a swipe anywhere would go back, which takes drags from the editor and the film. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stacked.map((screen) => (
           <Stack.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>

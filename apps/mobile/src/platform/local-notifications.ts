@@ -52,7 +52,11 @@ export const localNotifications: LocalNotifications = {
       title,
       body,
       data: { id, ...(orderId && { orderId }) },
-      android: { channelId: await createChannel(), pressAction: { id: 'default' } },
+      android: {
+        channelId: await createChannel(),
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default' },
+      },
     });
     return true;
   },

@@ -75,6 +75,14 @@ export interface SliderProps {
   onChange: (value: number) => void;
 }
 
+export interface SheetModalProps {
+  label: string;
+  onClose: () => void;
+  /** A phone draws a modal in a window of its own, over the app's toasts. */
+  toastHost: ReactElement;
+  children: ReactElement;
+}
+
 export interface WheelTurn {
   /** Where the pointer is, from the area's top left corner. */
   x: number;

@@ -26,14 +26,17 @@ export function Backdrop({
   return (
     <Box {...box} style={[{ backgroundColor: FILLS[kind] ?? kind, overflow: 'hidden' }, style]}>
       {kind === 'checker' && (
-        <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Defs>
-            <Pattern id={id} width={2 * square} height={2 * square} patternUnits="userSpaceOnUse">
-              <Path d={`M0 0h${square}v${2 * square}h${square}v-${square}H0z`} fill={CHECKS[1]} />
-            </Pattern>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id})`} />
-        </Svg>
+        // On a phone, 100% of a padded box leaves out the padding.
+        <Box aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <Pattern id={id} width={2 * square} height={2 * square} patternUnits="userSpaceOnUse">
+                <Path d={`M0 0h${square}v${2 * square}h${square}v-${square}H0z`} fill={CHECKS[1]} />
+              </Pattern>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${id})`} />
+          </Svg>
+        </Box>
       )}
       {children}
     </Box>

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from './Box';
 import { MAX_PAGE_WIDTH, useIsWide } from './theme';
 
@@ -32,6 +33,7 @@ export function List<Item extends { id: string }>({
   onEndReached,
 }: Props<Item>): ReactElement | null {
   const { width } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const gutter = useIsWide() ? 24 : 16;
   const contentWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * gutter;
   const columns = minColumnWidth ? Math.max(1, Math.floor(contentWidth / minColumnWidth)) : 1;
@@ -71,7 +73,10 @@ export function List<Item extends { id: string }>({
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: (width - contentWidth) / 2 - 6, paddingBottom: 24 }}
+      contentContainerStyle={{
+        paddingHorizontal: (width - contentWidth) / 2 - 6,
+        paddingBottom: 24 + bottom,
+      }}
     />
   );
 }

@@ -1,11 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetModal } from '../platform/SheetModal';
 import { Box, type Children } from './Box';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Text } from './Text';
 import { FLOATING, RADIUS, useColors, useIsWide } from './theme';
+import { ToastHost } from './toast';
 
 interface Props {
   title: string;
@@ -30,14 +33,7 @@ export function Sheet({ title, onClose, footer, holdsInput, children }: Props): 
         marginTop: insets.top + 32,
       };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <SheetModal label={title} onClose={onClose} toastHost={<ToastHost />}>
       <KeyboardAvoidingView
         behavior="padding"
         style={{
@@ -56,9 +52,7 @@ export function Sheet({ title, onClose, footer, holdsInput, children }: Props): 
             </Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Box>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: 16, gap: 16 }}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={{ padding: 16, gap: 16 }}>{children}</FormScroll>
           {Boolean(footer) && (
             <Box pad={16} gap={8} style={{ paddingTop: 8 }}>
               {footer}
@@ -66,6 +60,6 @@ export function Sheet({ title, onClose, footer, holdsInput, children }: Props): 
           )}
         </Box>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }

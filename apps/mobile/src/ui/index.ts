@@ -5,6 +5,7 @@ export { Button, IconButton } from './Button';
 export { Chip, ChoiceRow, Segmented, ToggleRow } from './choices';
 export { EmptyState } from './EmptyState';
 export { Field, FormError, FormField } from './Field';
+export { FormScroll } from './FormScroll';
 export { Icon, type IconType } from './Icon';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { Box } from './Box';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -35,17 +35,27 @@ const config: ToastConfig = {
     ),
 };
 
+/** The toast that is showing. */
+let current: ToastShowParams | undefined;
+
 /** For news that needs no answer. An error that blocks the customer belongs in a Notice. */
 export function toast(title: string, more: { body?: string; onPress?: () => void } = {}): void {
-  Toast.show({
+  const shown: ToastShowParams = {
     type: 'note',
     text1: title,
     text2: more.body,
     onPress: more.onPress,
     visibilityTime: more.body ? 6000 : 2500,
-  });
+    onHide() {
+      if (current === shown) current = undefined;
+    },
+  };
+  current = shown;
+  Toast.show(shown);
 }
 
+/** The one mounted last shows toasts. A sheet's hands its toast on as it closes. */
 export function ToastHost(): ReactElement {
+  useEffect(() => () => current && Toast.show(current), []);
   return <Toast config={config} type="note" topOffset={useSafeAreaInsets().top + 60} />;
 }

@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TABS } from '../data/navigation';
-import { Box, Card, type Children, MAX_PAGE_WIDTH, useColors, useIsWide } from '../ui';
+import { Box, Card, type Children, FormScroll, MAX_PAGE_WIDTH, useColors, useIsWide } from '../ui';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -44,13 +44,7 @@ export function Screen({
   const column = { width: '100%', maxWidth, alignSelf: 'center' } as const;
 
   const scrolling = (content: Children, style: object): ReactElement => (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={[{ gap: 24 }, style]}
-    >
-      {content}
-    </ScrollView>
+    <FormScroll contentContainerStyle={[{ gap: 24 }, style]}>{content}</FormScroll>
   );
   const both = (first: Children, second: Children): ReactElement => (
     <>

@@ -11,7 +11,12 @@ const MODES = [
   { value: 'gangSheet', label: 'Gang sheet' },
 ] as const;
 
-const RAIL = { horizontal: true, showsHorizontalScrollIndicator: false, contentContainerStyle: { gap: 8 } };
+const RAIL = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { gap: 8 },
+} as const;
 
 function WidthControls({
   draft,

@@ -5,7 +5,12 @@ import { ScrollView } from 'react-native';
 import { Chip, Field, Section, Segmented } from '../../ui';
 import type { SheetEditor } from './use-sheet-editor';
 
-const RAIL = { horizontal: true, showsHorizontalScrollIndicator: false, contentContainerStyle: { gap: 8 } };
+const RAIL = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { gap: 8 },
+} as const;
 
 export function PageChips({ editor }: { editor: SheetEditor }): ReactElement | null {
   if (editor.pages.length < 2) return null;
