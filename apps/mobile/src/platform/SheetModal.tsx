@@ -7,29 +7,28 @@ const FADE_MS = 150;
 /** Time for UIKit to take one modal down before it is given the next. */
 const HANDOVER_MS = 50;
 
-/** The end of the line of modals that open from the same screen or modal. */
-interface Line {
-  last: Promise<void>;
+/** Joins the modals that open from the same screen or modal, and returns the way to leave them. */
+type JoinLine = (onTurn: () => void) => () => void;
+
+function newLine(): JoinLine {
+  let waiting: (() => void)[] = [];
+  return (onTurn) => {
+    if (waiting.push(onTurn) === 1) onTurn();
+    return () =>
+      void setTimeout(() => {
+        waiting = waiting.filter((other) => other !== onTurn);
+        waiting[0]?.();
+      }, HANDOVER_MS);
+  };
 }
 
-const newLine = (): Line => ({ last: Promise.resolve() });
 const LineContext = createContext(newLine());
 
 /** iOS shows one modal from each screen or modal, and drops a second without a word. So they take turns. */
 function useTurn(): boolean {
-  const line = use(LineContext);
+  const join = use(LineContext);
   const [hasTurn, setTurn] = useState(false);
-  useEffect(() => {
-    let leave: () => void;
-    const gone = new Promise<void>((resolve) => {
-      leave = resolve;
-    });
-    line.last = line.last.then(() => {
-      setTurn(true);
-      return gone;
-    });
-    return () => void setTimeout(leave, HANDOVER_MS);
-  }, [line]);
+  useEffect(() => join(() => setTurn(true)), [join]);
   return hasTurn;
 }
 
