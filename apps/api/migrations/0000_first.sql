@@ -391,6 +391,15 @@ CREATE TABLE "print_runs" (
 	CONSTRAINT "print_runs_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "printer_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp with time zone,
+	CONSTRAINT "printer_keys_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "reprints" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"copies" integer NOT NULL

@@ -7,8 +7,8 @@ import { BitArray, Code128Reader } from '@zxing/library';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { DEMO_PASSWORD } from '../../../scripts/spawn-shop';
 import { artworks } from '../src/db/schema/artwork';
+import { printerKeys } from '../src/db/schema/production';
 import { distPath } from '../src/dist-path';
 import { purgeProduction } from '../src/features/production';
 import { layOutFilm } from '../src/features/production/lay-out-film';
@@ -190,13 +190,19 @@ describe('print runs', () => {
   );
 
   test(
-    "the hot folder gets each run whole and once, in its finish's folder",
+    "a real shop's hot folder gets each run whole and once, until its key is revoked",
     async () => {
       const owner = await shop.staff();
       const run = await finishedRun(owner, idsOf((await smallOrder({ transferProductId: 'uvdtf' })).order));
       const folder = mkdtempSync(join(tmpdir(), 'hotfolder-'));
       onTestFinished(() => rmSync(folder, { recursive: true }));
-      const env = { SHOP_URL: shop.url, STAFF_EMAIL: 'owner@demo.test', STAFF_PASSWORD: DEMO_PASSWORD };
+      shop.shop.config.kind = 'real';
+      onTestFinished(() => {
+        shop.shop.config.kind = 'demo';
+      });
+      const key = await owner.call('addPrinterKey', { name: 'UV printer' });
+      expect(JSON.stringify(await shop.shop.db.select().from(printerKeys))).not.toContain(key.secret);
+      const env = { SHOP_URL: shop.url, PRINTER_KEY: key.secret };
       const fetchOnce = () =>
         promisify(execFile)(
           process.execPath,
@@ -215,6 +221,12 @@ describe('print runs', () => {
       await owner.call('resendPrintRun', { id: run.id });
       await fetchOnce();
       expect(readdirSync(join(folder, 'uvdtf'))).toEqual([run.files[0].name]);
+
+      expect((await owner.call('listPrinterKeys')).items).toMatchObject([{ lastSeenAt: expect.any(String) }]);
+      await owner.call('revokePrinterKey', { id: key.id });
+      await expect(fetchOnce()).rejects.toMatchObject({
+        stderr: expect.stringContaining('unknown or revoked'),
+      });
     },
     SLOW,
   );

@@ -15,6 +15,7 @@ beforeAll(async () => {
   });
   tokens.owner = owner.accessToken;
   tokens.operator = (await shop.staff(email, password)).accessToken;
+  tokens.printer = (await owner.call('addPrinterKey', { name: 'Printer' })).secret;
   tokens.customer = (await shop.customer()).accessToken;
 });
 
@@ -38,11 +39,22 @@ test('no route under /staff admits a customer', () => {
   expect(admitting).toEqual([]);
 });
 
-const REFUSED = { customer: ['operator', 'owner'], operator: ['customer'], owner: ['customer', 'operator'] };
+test('a printer key opens only the routes that a hot folder needs', () => {
+  const opened = Object.keys(routes).filter((name) => routes[name].access === 'printer');
+  expect(opened).toEqual(['listUnfetchedRuns', 'claimPrintRun']);
+});
+
+const REFUSED = {
+  customer: ['operator', 'owner'],
+  operator: ['customer'],
+  owner: ['customer', 'operator'],
+  printer: [],
+};
 const guarded = Object.entries(routes).filter(([, route]) => route.access !== 'public');
 
 test.each(guarded)('%s refuses everyone else, before it reads the input', async (_name, route) => {
-  for (const who of ['guest', 'forger'])
+  const otherKinds = route.access === 'printer' ? ['customer', 'operator', 'owner'] : ['printer'];
+  for (const who of ['guest', 'forger', ...otherKinds])
     expect((await rawCall(shop.url, route, tokens[who])).status, who).toBe(401);
   for (const who of REFUSED[route.access])
     expect((await rawCall(shop.url, route, tokens[who])).status, who).toBe(403);

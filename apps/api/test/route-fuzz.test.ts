@@ -22,7 +22,8 @@ beforeAll(async () => {
   const { lines } = await pat.addTransfer({ artworkId: artwork.id, widthIn: 1 });
   const { quoteId } = await pat.call('quoteCart', request);
   known.ids.push(pat.id, artwork.id, request.addressId, order.id, order.items[0].id, lines[0].id, quoteId);
-  Object.assign(callers, { customer: pat, operator: owner, owner });
+  const printer = { accessToken: (await owner.call('addPrinterKey', { name: 'Printer' })).secret };
+  Object.assign(callers, { customer: pat, operator: owner, owner, printer });
 });
 
 const ODD_TEXT = [

@@ -6,6 +6,7 @@ import {
   KeyRound,
   ListChecks,
   MessageSquareWarning,
+  MonitorCog,
   Printer,
   ScanBarcode,
   ScrollText,
@@ -94,6 +95,12 @@ export const pages: Page[] = [
     component: lazy(() => import('./logins/StaffPage')),
     ownerOnly: true,
     menu: { group: 'Business', label: 'Staff', icon: IdCard },
+  },
+  {
+    path: '/printer-keys',
+    component: lazy(() => import('./floor/PrinterKeysPage')),
+    ownerOnly: true,
+    menu: { group: 'Business', label: 'Printer keys', icon: MonitorCog },
   },
   {
     path: '/my-login',

@@ -42,6 +42,8 @@ export interface ClientOptions {
   role: 'customer' | 'staff';
   /** Without one, the refresh token is an HttpOnly cookie. */
   tokenStore?: RefreshTokenStore;
+  /** Sent in place of a login, by a printer's computer. */
+  printerKey?: string;
   /** Called when the server has definitely rejected the session. */
   onSessionEnd?: () => void;
   onReachable?: (reachable: boolean) => void;
@@ -89,12 +91,13 @@ export function createClient({
   origin,
   role,
   tokenStore,
+  printerKey,
   onSessionEnd,
   onReachable,
   onCalled,
 }: ClientOptions): Client {
   const http = axios.create({ headers: tokenStore ? {} : { [SESSION_HEADER]: 'cookie' } });
-  let accessToken: string | undefined;
+  let accessToken = printerKey;
   let refreshing: Promise<void> | undefined;
   /** Counts sign-ins and sign-outs, so a refresh that one of them overtook is dropped. */
   let epoch = 0;
@@ -166,7 +169,7 @@ export function createClient({
     async call(name, ...[input, options]) {
       const route: Route = routes[name];
       try {
-        const reply = await (route.access === 'public' ? send : sendSignedIn)(
+        const reply = await (route.access === 'public' || printerKey ? send : sendSignedIn)(
           route,
           input as object,
           options,

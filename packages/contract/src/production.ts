@@ -2,11 +2,13 @@ import { FULFILLMENTS, ITEM_STATES } from '@printshop/core';
 import { z } from 'zod';
 import { order, orderItem } from './orders';
 import { itemIds, printRunRoutes } from './print-runs';
+import { printerKeyRoutes } from './printer-keys';
 import { REFUND_TARGETS, refund } from './refunds';
 import { byId, defineRoutes, done, id, listOf, moment, page, text } from './route';
 import { slug } from './settings';
 
 export * from './print-runs';
+export * from './printer-keys';
 
 export const QUEUE_PAGE_SIZE = 100;
 export const MAX_SEARCH_RESULTS = 900;
@@ -27,6 +29,8 @@ export const floorItem = orderItem.extend({
   /** Set while a reprint is waiting. */
   reprintCopies: z.int().nullable(),
   hold: hold.nullable(),
+  /** What preflight found at the ordered size, and the customer paid in spite of. */
+  acceptedWarnings: z.array(z.string()),
 });
 export type FloorItem = z.output<typeof floorItem>;
 
@@ -79,6 +83,7 @@ const orderNumber = z.coerce.number<string>().int().min(1).max(999_999_999);
 
 export const productionRoutes = defineRoutes({
   ...printRunRoutes,
+  ...printerKeyRoutes,
   listQueue: {
     method: 'GET',
     path: '/staff/queue',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** `operator` admits all staff; `owner` admits owners only. */
-export type Access = 'public' | 'customer' | 'operator' | 'owner';
+/** `operator` admits all staff; `owner` admits owners only; `printer` takes a printer key, and no login. */
+export type Access = 'public' | 'customer' | 'operator' | 'owner' | 'printer';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

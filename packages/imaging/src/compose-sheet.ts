@@ -8,17 +8,34 @@ import { type SheetPiece, type Stamp, stampsOf } from './sheet/stamps';
 export type { SheetPiece };
 
 const STRIP_ROWS = 32;
+const BLOCK_COPY_PX = 64;
+
+const areFourSolid = (pixels: Int32Array, at: number): boolean =>
+  ((pixels[at] as number) &
+    (pixels[at + 1] as number) &
+    (pixels[at + 2] as number) &
+    (pixels[at + 3] as number)) >>>
+    24 ===
+  255;
 
 /** Pieces' boxes overlap where they nest, so only ink is laid down. */
 function drawSpan(span: Int32Array, from: number, strip: Int32Array, to: number, count: number): void {
   for (let index = 0; index < count; index++) {
+    // Most of a design is solid, and a long stretch of it is copied faster as a block.
+    const solidFrom = index;
+    while (index + 4 <= count && areFourSolid(span, from + index)) index += 4;
+    if (index - solidFrom >= BLOCK_COPY_PX)
+      strip.set(span.subarray(from + solidFrom, from + index), to + solidFrom);
+    else for (let at = solidFrom; at < index; at++) strip[to + at] = span[from + at] as number;
+    while (index < count && (span[from + index] as number) >>> 24 === 0) index++;
+    if (index === count) return;
     const pixel = span[from + index] as number;
     const alpha = pixel >>> 24;
-    if (alpha === 255) strip[to + index] = pixel;
-    if (alpha === 0 || alpha === 255) continue;
     const under = strip[to + index] as number;
     strip[to + index] =
-      under === 0 ? pixel : mix(pixel | (255 << 24), under, under, under, alpha, 256 - alpha, 0, 0);
+      under === 0 || alpha === 255
+        ? pixel
+        : mix(pixel | (255 << 24), under, under, under, alpha, 256 - alpha, 0, 0);
   }
 }
 

@@ -17,26 +17,12 @@ const STAGING = '.incoming';
 const STAGED = /^([\da-f-]{36})_([\da-f-]{36})_([a-z\d-]+)$/;
 const FILE_NAME = /^\w[\w-]*\.png$/;
 
-const login = z.object({ SHOP_URL: z.url(), STAFF_EMAIL: z.string(), STAFF_PASSWORD: z.string() });
-type Login = z.output<typeof login>;
+const environment = z.object({ SHOP_URL: z.url(), PRINTER_KEY: z.string().trim().regex(/^\w+$/) });
 
 interface Options {
   /** Takes only these finishes. */
   finish?: string[];
   once?: boolean;
-}
-
-async function signIn(
-  client: Client,
-  { STAFF_EMAIL: email, STAFF_PASSWORD: password }: Login,
-): Promise<void> {
-  try {
-    await client.startSession(await client.call('staffSignIn', { email, password }));
-  } catch (error) {
-    if (['wrong_credentials', 'invalid_input'].includes(toFailure(error).code))
-      throw new SetUpError('The shop refused STAFF_EMAIL and STAFF_PASSWORD.');
-    throw error;
-  }
 }
 
 async function stageRun(origin: string, staging: string, run: PrintRun): Promise<void> {
@@ -76,22 +62,22 @@ async function deliverStaged(client: Client, root: string): Promise<void> {
   }
 }
 
+function giveUp(error: Error): never {
+  throw new SetUpError(error.message);
+}
+
 export async function hotfolder(folder: string, { finish, once }: Options): Promise<void> {
-  const settings = login.safeParse(process.env).data;
+  const settings = environment.safeParse(process.env).data;
   if (!settings)
-    throw new SetUpError("Set SHOP_URL to the shop's address, and STAFF_EMAIL and STAFF_PASSWORD.");
+    throw new SetUpError(
+      "Set SHOP_URL to the shop's address, and PRINTER_KEY to a key from Printer keys in the back office.",
+    );
   const { origin } = new URL(settings.SHOP_URL);
   const root = resolve(folder);
   await mkdir(join(root, STAGING), { recursive: true });
 
-  let refreshToken: string | undefined;
-  const client = createClient({
-    origin: () => origin,
-    role: 'staff',
-    tokenStore: { read: async () => refreshToken, write: async (token) => void (refreshToken = token) },
-  });
+  const client = createClient({ origin: () => origin, role: 'staff', printerKey: settings.PRINTER_KEY });
   const fetchRuns = async (): Promise<void> => {
-    if (!refreshToken) await signIn(client, settings);
     await deliverStaged(client, root);
     for (const run of (await client.call('listUnfetchedRuns')).items) {
       if (finish && !finish.includes(run.finishId)) continue;
@@ -100,16 +86,13 @@ export async function hotfolder(folder: string, { finish, once }: Options): Prom
     }
   };
 
-  if (once)
-    return fetchRuns().catch((error: Error) => {
-      throw new SetUpError(error.message);
-    });
+  if (once) return fetchRuns().catch(giveUp);
   console.log(`Writing print runs from ${origin} into ${root}`);
   let lastTrouble: string | undefined;
   for (;;) {
     const trouble = await fetchRuns().then(
       () => undefined,
-      (error: Error) => (error instanceof SetUpError ? Promise.reject(error) : error.message),
+      (error: Error) => (toFailure(error).code === 'unauthenticated' ? giveUp(error) : error.message),
     );
     if (trouble !== lastTrouble) console.error(trouble ? `${trouble} Trying again.` : 'Working again.');
     lastTrouble = trouble;

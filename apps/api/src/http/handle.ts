@@ -15,7 +15,7 @@ export interface Caller {
   role: 'customer' | 'operator' | 'owner';
 }
 
-type Identity<Access> = Access extends 'public'
+type Identity<Access> = Access extends 'public' | 'printer'
   ? unknown
   : { sessionId: string } & (Access extends 'customer' ? { userId: string } : { staffId: string });
 

@@ -3,13 +3,14 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error';
 import { recordAction } from '../features/audit';
 import { withScratch } from '../features/files';
+import { checkPrinterKey } from '../features/production';
 import { countAttempt } from '../features/rate-limits';
-import { identifyCaller } from '../features/sessions';
+import { bearerToken, identifyCaller } from '../features/sessions';
 import type { Shop } from '../shop';
 import type { Caller, Handler } from './handle';
 import { receiveUpload } from './receive-upload';
 
-const ADMITTED: Record<Exclude<Route['access'], 'public'>, Caller['role'][]> = {
+const ADMITTED: Record<Exclude<Route['access'], 'public' | 'printer'>, Caller['role'][]> = {
   customer: ['customer'],
   operator: ['operator', 'owner'],
   owner: ['owner'],
@@ -61,6 +62,7 @@ export function registerRoute(server: FastifyInstance, shop: Shop, handler: Hand
     // Runs before the body is read.
     async onRequest(request) {
       if (route.access === 'public') return limit && countAttempt(shop, limit, request.ip);
+      if (route.access === 'printer') return checkPrinterKey(shop.db, bearerToken(request));
       const { role, subjectId, sessionId } = await identifyCaller(shop, request);
       if (!ADMITTED[route.access].includes(role))
         throw new ApiError('forbidden', 'This login may not do that.');

@@ -4,13 +4,13 @@ import { formatCents } from '@printshop/core';
 import { ScrollText } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useQuery } from '../api';
-import { useUrlState } from '../floor/use-url-state';
 import { DataTable } from '../parts/DataTable';
 import { Empty } from '../parts/Empty';
 import { formatMoment } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { PageHeader } from '../parts/PageHeader';
 import { Pager } from '../parts/Pager';
+import { useUrlState } from '../parts/use-url-state';
 
 const describe = (details: AuditEntry['details']): string =>
   Object.entries(details)

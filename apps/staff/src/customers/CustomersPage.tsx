@@ -4,15 +4,15 @@ import { SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useQuery } from '../api';
-import { SearchField } from '../floor/SearchField';
-import { useUrlState } from '../floor/use-url-state';
 import { DataTable } from '../parts/DataTable';
 import { Empty } from '../parts/Empty';
 import { countOf } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { PageHeader } from '../parts/PageHeader';
 import { Pager } from '../parts/Pager';
+import { SearchField } from '../parts/SearchField';
 import { Tag } from '../parts/Tag';
+import { useUrlState } from '../parts/use-url-state';
 
 export default function CustomersPage(): ReactElement {
   const [url, change] = useUrlState();

@@ -13,10 +13,10 @@ import { PageHeader } from '../parts/PageHeader';
 import { saveFile } from '../parts/save-file';
 import { Thumb } from '../parts/Thumb';
 import { useKeys } from '../parts/use-keys';
+import { useUrlState } from '../parts/use-url-state';
 import { printBlankList } from './papers/print-papers';
 import { offerUndo } from './undo';
 import { useRows } from './use-rows';
-import { useUrlState } from './use-url-state';
 
 const WORDS: Record<BlankList, { title: string; done: string; empty: string }> = {
   pick: { title: 'Pick list', done: 'picked', empty: 'No blanks are waiting to be picked.' },

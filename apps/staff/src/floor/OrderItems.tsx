@@ -124,6 +124,11 @@ export function OrderItems({ order }: { order: FloorOrder }): ReactElement {
                         {item.quantity} × {item.title}
                       </Text>
                       <Text size="sm">{[item.detail, item.sku].filter(Boolean).join(' · ')}</Text>
+                      {item.acceptedWarnings.length > 0 && (
+                        <Text size="xs" c="var(--warning)">
+                          Ordered with warnings: {item.acceptedWarnings.join(' · ')}
+                        </Text>
+                      )}
                       <History item={item} />
                     </div>
                   </Group>

@@ -7,9 +7,9 @@ import { countOf } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { PageHeader } from '../parts/PageHeader';
 import { Pager } from '../parts/Pager';
+import { SearchField } from '../parts/SearchField';
+import { useUrlState } from '../parts/use-url-state';
 import { OrderTable } from './OrderTable';
-import { SearchField } from './SearchField';
-import { useUrlState } from './use-url-state';
 
 const describeTotal = (total: number): string =>
   total === MAX_SEARCH_RESULTS ? `The newest ${total}. Search to find older ones.` : countOf(total, 'order');

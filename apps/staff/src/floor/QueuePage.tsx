@@ -9,14 +9,14 @@ import { countOf } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { PageHeader } from '../parts/PageHeader';
 import { Pager } from '../parts/Pager';
+import { SearchField } from '../parts/SearchField';
 import { Tag } from '../parts/Tag';
 import { useKeys } from '../parts/use-keys';
+import { useUrlState } from '../parts/use-url-state';
 import { FinishSelect } from './FinishSelect';
 import { LIVE } from './live';
 import { OrderTable } from './OrderTable';
-import { SearchField } from './SearchField';
 import { STAGE_LABELS } from './status';
-import { useUrlState } from './use-url-state';
 
 const VIEW_LABELS: Record<QueueView, string> = { all: 'All', ...STAGE_LABELS, late: 'Late' };
 const URGENT_MINUTES = 60;

@@ -6,12 +6,12 @@ import { Empty } from '../parts/Empty';
 import { PageHeader } from '../parts/PageHeader';
 import { Tag, TONE_COLORS } from '../parts/Tag';
 import { useKeys } from '../parts/use-keys';
+import { useUrlState } from '../parts/use-url-state';
 import { FinishSelect } from './FinishSelect';
 import { ItemTiles } from './ItemTiles';
 import { ScanField } from './ScanField';
 import { describeDelivery } from './status';
 import { SCAN_MODES, type Scan, type ScanMode, useScanner } from './use-scanner';
-import { useUrlState } from './use-url-state';
 
 const MODES = Object.keys(SCAN_MODES) as ScanMode[];
 const HINTS: Record<ScanMode, string> = {

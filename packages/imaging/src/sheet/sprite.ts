@@ -19,7 +19,8 @@ export interface Sprite extends SpriteBounds {
   offsets: Float64Array;
 }
 
-const WRITE_BATCH_PX = 1 << 18;
+/** A turned row crosses many upright ones. Working in squares keeps those in the processor's cache. */
+const TILE_PX = 64;
 
 /** Exact at quarter turns, so that those move pixels without resampling them. */
 function turn(degrees: number): [cos: number, sin: number] {
@@ -89,20 +90,32 @@ export function mix(
 const pixelOrClear = (pixels: Int32Array, width: number, height: number, x: number, y: number): number =>
   x >= 0 && y >= 0 && x < width && y < height ? (pixels[y * width + x] as number) : 0;
 
-/** Samples `count` points along a line through the upright picture. Its arguments are in 1/256 of a pixel. */
+/** An upright picture, and how far one step along a turned row moves through it. */
+interface Turning {
+  pixels: Int32Array;
+  width: number;
+  height: number;
+  stepX: number;
+  stepY: number;
+}
+
+/** Fills `out` between `from` and `to` with points along a line that starts at (`startX`, `startY`). */
 function sampleLine(
-  pixels: Int32Array,
-  width: number,
-  height: number,
-  line: [number, number, number, number],
+  { pixels, width, height, stepX, stepY }: Turning,
+  startX: number,
+  startY: number,
   out: Int32Array,
-  count: number,
+  from: number,
+  to: number,
 ): void {
-  const [startX, startY, stepX, stepY] = line;
-  for (let index = 0; index < count; index++) {
-    // Truncation rounds the wrong way below zero, so it is done two pixels further on.
-    const u = ((startX + index * stepX + 512) | 0) - 512;
-    const v = ((startY + index * stepY + 512) | 0) - 512;
+  for (
+    let index = from, exactX = startX, exactY = startY;
+    index < to;
+    index++, exactX += stepX, exactY += stepY
+  ) {
+    // In 1/256 of a pixel. Truncation rounds the wrong way below zero, so it is done two pixels further on.
+    const u = ((exactX * 256 + 512) | 0) - 512;
+    const v = ((exactY * 256 + 512) | 0) - 512;
     const x = u >> 8;
     const y = v >> 8;
     let p: number, q: number, r: number, s: number;
@@ -129,6 +142,20 @@ function sampleLine(
   }
 }
 
+/** At a quarter turn, every point of the line is a pixel of the picture. */
+function copyLine(
+  { pixels, width, stepX, stepY }: Turning,
+  startX: number,
+  startY: number,
+  out: Int32Array,
+  from: number,
+  to: number,
+): void {
+  const stride = (stepY * width + stepX) | 0;
+  for (let index = from, at = (startY * width + startX) | 0; index < to; index++, at += stride)
+    out[index] = pixels[at] as number;
+}
+
 /** The steps along a line for which `start + step * n` lies between -1 and `size`. */
 function stepsWithin(start: number, step: number, size: number): [number, number] {
   if (Math.abs(step) < 1e-9) return start > -1 && start < size ? [-Infinity, Infinity] : [0, 0];
@@ -145,44 +172,47 @@ export function turnSprite(
 ): Sprite {
   const [cos, sin] = turn(degrees);
   const bounds = turnedBounds(width, height, degrees);
-  const sprite = {
-    ...bounds,
-    path,
-    starts: new Int32Array(bounds.height),
-    offsets: new Float64Array(bounds.height + 1),
-  };
-  const line = new Int32Array(bounds.width);
-  const batch = new Int32Array(WRITE_BATCH_PX + bounds.width);
+  const starts = new Int32Array(bounds.height);
+  const offsets = new Float64Array(bounds.height + 1);
+  const turning = { pixels, width, height, stepX: cos, stepY: -sin };
+  const fillLine = degrees % 90 === 0 ? copyLine : sampleLine;
+  /** Where a row's first pixel is centered in the upright picture, and which of its columns touch that picture. */
+  function lineOf(row: number) {
+    const [x, y] = [bounds.left + 0.5, bounds.top + row + 0.5];
+    const [u, v] = [x * cos + y * sin - 0.5, y * cos - x * sin - 0.5];
+    const [[uFrom, uTo], [vFrom, vTo]] = [stepsWithin(u, cos, width), stepsWithin(v, -sin, height)];
+    const first = Math.max(0, uFrom, vFrom);
+    const end = Math.max(first, Math.min(bounds.width, uTo, vTo));
+    return { row, u, v, first, end, inBand: (row % TILE_PX) * bounds.width };
+  }
+
+  const band = new Int32Array(TILE_PX * bounds.width);
   const file = openSync(path, 'w');
   try {
-    let batched = 0;
-    for (let row = 0; row < bounds.height; row++) {
-      // The center of the row's first pixel, turned back into the upright picture.
-      const [x, y] = [bounds.left + 0.5, bounds.top + row + 0.5];
-      const [u, v] = [x * cos + y * sin - 0.5, y * cos - x * sin - 0.5];
-      const [[uFrom, uTo], [vFrom, vTo]] = [stepsWithin(u, cos, width), stepsWithin(v, -sin, height)];
-      const first = Math.max(0, uFrom, vFrom);
-      let [from, to] = [0, Math.max(0, Math.min(bounds.width, uTo, vTo) - first)];
-      sampleLine(
-        pixels,
-        width,
-        height,
-        [(u + first * cos) * 256, (v - first * sin) * 256, cos * 256, -sin * 256],
-        line,
-        to,
+    for (let top = 0; top < bounds.height; top += TILE_PX) {
+      const lines = Array.from({ length: Math.min(TILE_PX, bounds.height - top) }, (_, at) =>
+        lineOf(top + at),
       );
-      while (from < to && (line[from] as number) >>> 24 === 0) from++;
-      while (to > from && (line[to - 1] as number) >>> 24 === 0) to--;
-      batch.set(line.subarray(from, to), batched);
-      batched += to - from;
-      sprite.starts[row] = first + from;
-      sprite.offsets[row + 1] = (sprite.offsets[row] as number) + to - from;
-      if (batched < WRITE_BATCH_PX && row < bounds.height - 1) continue;
-      writeFileSync(file, batch.subarray(0, batched));
-      batched = 0;
+      for (let left = 0; left < bounds.width; left += TILE_PX)
+        for (const { u, v, first, end, inBand } of lines) {
+          const from = Math.max(first, left);
+          const to = Math.min(end, left + TILE_PX);
+          if (from < to) fillLine(turning, u + from * cos, v - from * sin, band, inBand + from, inBand + to);
+        }
+      let kept = 0;
+      for (const { row, first, end, inBand } of lines) {
+        let [from, to] = [inBand + first, inBand + end];
+        while (from < to && (band[from] as number) >>> 24 === 0) from++;
+        while (to > from && (band[to - 1] as number) >>> 24 === 0) to--;
+        band.copyWithin(kept, from, to);
+        kept += to - from;
+        starts[row] = from - inBand;
+        offsets[row + 1] = (offsets[row] as number) + to - from;
+      }
+      writeFileSync(file, band.subarray(0, kept));
     }
   } finally {
     closeSync(file);
   }
-  return sprite;
+  return { ...bounds, path, starts, offsets };
 }

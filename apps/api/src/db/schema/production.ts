@@ -49,6 +49,14 @@ export const printRuns = pgTable(
   (run) => [index('print_runs_with_files').on(run.number).where(sql`${run.files} is not null`)],
 );
 
+export const printerKeys = pgTable('printer_keys', {
+  id: primaryId(),
+  name: text().notNull(),
+  secretHash: text().notNull().unique(),
+  createdAt: createdAt(),
+  lastSeenAt: moment(),
+});
+
 export const runItems = pgTable(
   'run_items',
   {

@@ -3,6 +3,7 @@ import type { ItemState } from '@printshop/core';
 import { shopDate, shopMoment } from '@printshop/core/calendar';
 import { and, asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { found } from '../../api-error';
+import type { AcceptedWarning } from '../../db/sale';
 import { orderItems, orders } from '../../db/schema/orders';
 import { holds, printRuns, reprints, runItems } from '../../db/schema/production';
 import { labels } from '../../db/schema/shipping';
@@ -82,6 +83,7 @@ export async function readFloorOrders(
     .select({
       id: orderItems.id,
       finishId: itemFinishId,
+      warnings: sql<AcceptedWarning[] | null>`${orderItems.line}->'acceptedWarnings'`,
       run: sql<{ id: string; number: number } | null>`(${latestRun})`,
       copies: reprints.copies,
       message: holds.message,
@@ -101,11 +103,14 @@ export async function readFloorOrders(
 
   return (await withItems(db, signer, orderRows)).map((order, index) => {
     const items = order.items.map((item) => {
-      const { finishId, run, copies, message, answeredAt } = extraOf.get(item.id) as (typeof extras)[number];
+      const { finishId, warnings, run, copies, message, answeredAt } = extraOf.get(
+        item.id,
+      ) as (typeof extras)[number];
       const isExplained = item.state === 'held' && message !== null;
       return {
         ...item,
         finishId,
+        acceptedWarnings: [...new Set(warnings?.map(({ title }) => title))],
         run: item.state === 'queued' ? null : run,
         reprintCopies: item.state === 'queued' ? copies : null,
         hold: isExplained ? { message, answeredAt: answeredAt?.toISOString() ?? null } : null,

@@ -1,1 +1,2 @@
+export { checkPrinterKey } from './printer-keys';
 export { purgeProduction } from './purge-production';

@@ -33,6 +33,15 @@ async function outlineFor(shop: Shop, piece: PlannedPiece, cut: RunCut): Promise
   return outlineAt(await outlineOf(shop, piece.artworkId), piece);
 }
 
+/**
+ * Copies at one angle are drawn once, and a quarter turn moves pixels without resampling them. Free angles would save
+ * about 2% more film, for twice the time to write it. Only a piece that fills the film both ways gets them.
+ */
+function rotationsFor({ widthIn, heightIn }: PlannedPiece, { filmWidthIn, cut }: Film): number[] | undefined {
+  const fitsSquarely = Math.min(widthIn, heightIn) + 3 * SHEET_GAP_IN <= filmWidthIn;
+  return cut === 'tight' && fitsSquarely ? [0, 90, 180, 270] : undefined;
+}
+
 function toBlock(singles: Single[], placements: Placement[]): Block {
   let endIn = 0;
   const designs = singles.flatMap(({ id, outline, piece }) => {
@@ -98,6 +107,7 @@ export async function nestOrder(shop: Shop, lines: RunLine[], film: Film): Promi
         name,
         quantity,
         piece: plan,
+        rotationsDeg: rotationsFor(plan, film),
         outline: await outlineFor(shop, plan, film.cut),
       });
   }

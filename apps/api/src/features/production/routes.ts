@@ -8,6 +8,7 @@ import { listNeededBlanks, markBlanks, purchaseCsv } from './list-blanks';
 import { listQueue } from './list-queue';
 import { makeRun } from './make-run';
 import { makePrintFile, printFileJob, sendPrintFile } from './print-file';
+import { addPrinterKey, listPrinterKeys, revokePrinterKey } from './printer-keys';
 import { purgeProduction, purgeProductionJob } from './purge-production';
 import { listRuns, listUnfetchedRuns, listWaitingFinishes, readRun } from './read-runs';
 import { refundOrderItems } from './refund-order-items';
@@ -54,6 +55,10 @@ export const handlers: Handler[] = [
   handle('listUnfetchedRuns', (shop) => listUnfetchedRuns(shop).then(asList)),
   handle('claimPrintRun', (shop, { input }) => claimRun(shop, input).then(ok)),
   handle('resendPrintRun', (shop, { input }) => resendRun(shop, input.id).then(ok)),
+
+  handle('listPrinterKeys', ({ db }) => listPrinterKeys(db).then(asList)),
+  handle('addPrinterKey', ({ db }, { input }) => addPrinterKey(db, input.name)),
+  handle('revokePrinterKey', ({ db }, { input }) => revokePrinterKey(db, input.id).then(ok)),
 ];
 
 export const workers = [

@@ -38,9 +38,12 @@ const selectCaller = prepared((db) =>
     .where(eq(sessions.id, sql.placeholder('id'))),
 );
 
+export const bearerToken = (request: FastifyRequest): string =>
+  /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
 /** The session is looked up on each request, so ending it takes effect at once. */
 export async function identifyCaller(shop: Shop, request: FastifyRequest): Promise<Caller> {
-  const id = await sessionIdOf(shop, /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+  const id = await sessionIdOf(shop, bearerToken(request));
   const [caller] = id ? await selectCaller(shop.db, { id }) : [];
   if (!caller) throw signedOut();
   return caller;

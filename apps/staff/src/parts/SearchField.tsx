@@ -2,7 +2,7 @@ import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { type ReactElement, useRef, useState } from 'react';
-import { useKeys } from '../parts/use-keys';
+import { useKeys } from './use-keys';
 
 interface Props {
   label: string;
