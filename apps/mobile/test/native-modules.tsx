@@ -45,12 +45,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // A phone's network layer reads a `{uri, name, type}` part from disk, and percent-encodes its name.
 const { append } = FormData.prototype;
 FormData.prototype.append = function appendPart(name, part) {
-  if (part.uri)
-    append.call(
-      this,
-      name,
-      new Blob([readFileSync(new URL(part.uri))], { type: part.type }),
-      encodeURIComponent(part.name),
-    );
-  else append.call(this, name, part);
+  if (!part.uri) return append.call(this, name, part);
+  const bytes = readFileSync(new URL(part.uri));
+  return append.call(this, name, new File([bytes], encodeURIComponent(part.name), { type: part.type }));
 };

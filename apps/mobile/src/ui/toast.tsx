@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { Box } from './Box';
@@ -54,8 +54,26 @@ export function toast(title: string, more: { body?: string; onPress?: () => void
   Toast.show(shown);
 }
 
-/** The one mounted last shows toasts. A sheet's hands its toast on as it closes. */
-export function ToastHost(): ReactElement {
-  useEffect(() => () => current && Toast.show(current), []);
-  return <Toast config={config} type="note" topOffset={useSafeAreaInsets().top + 60} />;
+/** Tells each host whether it is the top one: the app's first, then those of open sheets. */
+const hosts: ((isTop: boolean) => void)[] = [];
+
+function addHost(setTop: (isTop: boolean) => void): () => void {
+  hosts.at(-1)?.(false);
+  hosts.push(setTop);
+  setTop(true);
+  return () => {
+    hosts.splice(hosts.indexOf(setTop), 1);
+    hosts.at(-1)?.(true);
+  };
+}
+
+/** Only the top host is mounted, since the library would pick whichever rendered last. It takes over the toast. */
+export function ToastHost(): ReactElement | null {
+  const { top } = useSafeAreaInsets();
+  const [isTop, setTop] = useState(false);
+  useEffect(() => addHost(setTop), []);
+  useEffect(() => {
+    if (isTop && current) Toast.show(current);
+  }, [isTop]);
+  return isTop ? <Toast config={config} type="note" topOffset={top + 60} /> : null;
 }
