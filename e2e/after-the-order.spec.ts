@@ -38,6 +38,7 @@ test('a customer finds an order, reports a problem with a photo, and cancels', a
     ({ orderNumber }) => orderNumber === number,
   );
   await owner.call('answerProblem', { id, answer: 'Cancel it and order again.' });
+  await button(page, 'Back').click();
   await button(page, 'Notifications, 1 unread').click();
   await button(page, /^Unread\. We answered/).click();
   await expect(text(page, "The shop's answer")).toBeVisible();

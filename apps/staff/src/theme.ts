@@ -48,9 +48,15 @@ export const cssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-error': '#B3261E',
     '--mantine-color-dimmed': '#5F5F68',
     '--mantine-color-placeholder': '#6E6E77',
+    // Text on a pale badge or alert, where Mantine's own shades fall short of a 4.5 contrast.
+    '--mantine-color-green-light-color': '#17734A',
+    '--mantine-color-teal-light-color': '#0B6B4F',
+    '--mantine-color-yellow-light-color': '#8A5A00',
+    '--mantine-color-red-light-color': '#B3261E',
   },
   dark: {
     '--page': '#111114',
+    '--mantine-color-placeholder': '#A9A9B3',
     '--mantine-color-anchor': '#FF6FAB',
     '--measure': '#4CC7EA',
     '--success': '#55CF94',

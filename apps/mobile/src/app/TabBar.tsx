@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import Package from 'lucide-react-native/icons/package';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { TABS, type TabName } from '../data/navigation';
 import { Box, Icon, type IconType, Tap, Text, useColors, useIsWide } from '../ui';
 
@@ -27,7 +28,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={tab}
             role="link"
             label={tab}
-            accessibilityState={{ selected: isCurrent }}
+            // ARIA has no selected link, and a phone has no current page.
+            {...(Platform.OS === 'web'
+              ? { 'aria-current': isCurrent && 'page' }
+              : { accessibilityState: { selected: isCurrent } })}
             onPress={() => navigation.navigate(tab)}
             grow
             align="center"

@@ -69,7 +69,7 @@ export function Segmented<Value extends string>({
   onChange,
 }: SegmentedProps<Value>): ReactElement {
   return (
-    <Box role="radiogroup" aria-label={label} row align="stretch" fill="well" radius="control">
+    <Box role="radiogroup" aria-label={label} row wrap align="stretch" fill="well" radius="control">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -79,23 +79,20 @@ export function Segmented<Value extends string>({
             aria-checked={isChosen}
             label={option.label}
             onPress={() => onChange(option.value)}
-            grow
             pad={4}
             radius="control"
+            // Room is shared by the length of each label, so that a long word is never split.
+            style={{ flexGrow: 1, flexShrink: 1 }}
           >
             <Box
-              grow
               justify="center"
               padX={4}
               radius="small"
               fill={isChosen ? 'surface' : undefined}
-              border={isChosen ? 'inputBorder' : undefined}
+              border={isChosen ? 'inputBorder' : 'well'}
+              style={{ flexGrow: 1 }}
             >
-              <Text
-                variant={isChosen ? 'strong' : 'body'}
-                tone={isChosen ? 'text' : 'secondary'}
-                align="center"
-              >
+              <Text variant="strong" tone={isChosen ? 'text' : 'secondary'} align="center">
                 {option.label}
               </Text>
             </Box>

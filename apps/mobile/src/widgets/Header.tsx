@@ -43,14 +43,14 @@ function Brand(): ReactElement {
   );
 }
 
-function CartAndAccount(): ReactElement {
+function CartAndAccount({ hasBell = true }: { hasBell?: boolean }): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
   const lines = useQuery('getCart', undefined, { skip: !isSignedIn }).data?.lines.length ?? 0;
   const unread = useQuery('listNotifications', {}, { skip: !isSignedIn }).data?.unread ?? 0;
   return (
     <Box row>
-      {isSignedIn && (
+      {isSignedIn && hasBell && (
         <IconButton
           label={`Notifications, ${unread} unread`}
           icon={Bell}
@@ -157,7 +157,8 @@ export function Header({ title, actions, maxWidth }: HeaderProps): ReactElement 
               </Text>
             )}
           </Box>
-          {actions === undefined ? !isWide && <CartAndAccount /> : actions}
+          {/* Beside Back, a third icon would cut a phone's title short. */}
+          {actions === undefined ? !isWide && <CartAndAccount hasBell={isTab} /> : actions}
         </Box>
       )}
     </>

@@ -29,6 +29,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const { items } = order;
   const pieces = sum(items.map((item) => item.quantity));
   const titles = [...new Set(items.map((item) => item.title))];
+  const thumbUrls = [...new Set(items.map((item) => item.thumbUrl))];
   return (
     <Card pad={0} gap={0}>
       <Tap
@@ -45,8 +46,8 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
           <OrderStatusBadge order={order} />
         </Box>
         <Box row gap={8}>
-          {items.slice(0, 2).map((item) => (
-            <Thumb key={item.id} url={item.thumbUrl} size={56} />
+          {thumbUrls.slice(0, 2).map((url) => (
+            <Thumb key={url} url={url} size={56} />
           ))}
           <Box grow style={{ marginLeft: 4 }}>
             <Text variant="caption" numberOfLines={2}>

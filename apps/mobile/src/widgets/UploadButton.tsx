@@ -11,13 +11,15 @@ import { useIsSignedIn } from '../data/session';
 import { useStartUploads } from '../data/uploads';
 import { filePicker } from '../platform/file-picker';
 import type { PickedFile } from '../platform/types';
-import { Button, ListRow, Notice, Sheet, toast } from '../ui';
+import { Button, IconButton, ListRow, Notice, Sheet, toast } from '../ui';
 
 interface Props {
   label?: string;
   kind?: 'primary' | 'secondary';
   many?: boolean;
   grow?: boolean;
+  /** Shows the icon alone. */
+  compact?: boolean;
   /** Called as each file finishes. Without `many`, only for the first of several dropped files. */
   onUploaded?: (artwork: Artwork, fileCount: number) => void;
   /** Called as the uploads start. */
@@ -33,6 +35,7 @@ export function UploadButton({
   kind,
   many = false,
   grow,
+  compact,
   onUploaded,
   onPicked,
 }: Props): ReactElement {
@@ -69,16 +72,15 @@ export function UploadButton({
     else void pick('files');
   }
 
+  const action = {
+    label: isOffline ? 'Reconnect to upload' : isHovered ? 'Drop to upload' : label,
+    disabled: isOffline,
+    icon: Upload,
+    onPress: start,
+  };
   return (
     <>
-      <Button
-        label={isOffline ? 'Reconnect to upload' : isHovered ? 'Drop to upload' : label}
-        disabled={isOffline}
-        kind={kind}
-        grow={grow}
-        icon={Upload}
-        onPress={start}
-      />
+      {compact && !isHovered ? <IconButton {...action} /> : <Button {...action} kind={kind} grow={grow} />}
       {sheet && (
         <Sheet title="Upload artwork" onClose={() => setSheet(undefined)}>
           {sheet === 'denied' && (

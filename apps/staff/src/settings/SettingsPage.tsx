@@ -18,7 +18,8 @@ const unsaved = new Map<number, SettingsEdit>();
 
 function SettingsForm({ saved }: { saved: SettingsEdit }): ReactElement {
   const [save] = useAction('saveSettings');
-  const [tab, setTab] = useState(SECTIONS[0]?.label ?? null);
+  // A tab's value becomes part of an element's id, where a label's spaces are not allowed.
+  const [tab, setTab] = useState<string | null>('0');
   const form = useForm({ resolver: zodResolver(settingsEdit), defaultValues: saved });
   const { errors, isDirty, isSubmitting } = form.formState;
   useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
@@ -34,7 +35,10 @@ function SettingsForm({ saved }: { saved: SettingsEdit }): ReactElement {
         () => notifications.show({ message: 'Settings saved.' }),
         (error) => showFailure(form, error),
       ),
-    (faults) => setTab(SECTIONS.find(({ holds }) => holds.some((name) => faults[name]))?.label ?? tab),
+    (faults) => {
+      const faulty = SECTIONS.findIndex(({ holds }) => holds.some((name) => faults[name]));
+      if (faulty >= 0) setTab(String(faulty));
+    },
   );
   return (
     <FormProvider {...form}>
@@ -59,10 +63,10 @@ function SettingsForm({ saved }: { saved: SettingsEdit }): ReactElement {
         )}
         <Tabs value={tab} onChange={setTab} keepMounted={false}>
           <Tabs.List mb="md">
-            {SECTIONS.map(({ label, holds }) => (
+            {SECTIONS.map(({ label, holds }, index) => (
               <Tabs.Tab
                 key={label}
-                value={label}
+                value={String(index)}
                 rightSection={holds.some((name) => errors[name]) && <Tag tone="error">Fix</Tag>}
               >
                 {label}
@@ -71,8 +75,8 @@ function SettingsForm({ saved }: { saved: SettingsEdit }): ReactElement {
           </Tabs.List>
           <Grid>
             <Grid.Col span={{ base: 12, md: 8 }}>
-              {SECTIONS.map(({ label, content }) => (
-                <Tabs.Panel key={label} value={label}>
+              {SECTIONS.map(({ label, content }, index) => (
+                <Tabs.Panel key={label} value={String(index)}>
                   <Stack>{content}</Stack>
                 </Tabs.Panel>
               ))}

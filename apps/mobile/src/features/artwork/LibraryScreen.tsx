@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 import { countOf, formatDate } from '../../data/format';
 import { useNavigate } from '../../data/navigation';
-import { Box, Button, EmptyState, Tap, Text, Thumb } from '../../ui';
+import { Box, Button, EmptyState, Tap, Text, Thumb, useIsWide } from '../../ui';
 import { List } from '../../ui/List';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
@@ -33,7 +33,7 @@ export default function LibraryScreen(): ReactElement {
   const { library, searchField, emptyMessage } = useLibrary();
   const [open, setOpen] = useState<Artwork>();
   const { items = [], total = 0 } = library.data ?? {};
-  const upload = <UploadButton kind="primary" many />;
+  const isWide = useIsWide();
   return (
     <Screen title="Artwork" scroll={false}>
       <List
@@ -45,12 +45,18 @@ export default function LibraryScreen(): ReactElement {
           <Box gap={12}>
             {searchField}
             {total > 0 && (
-              <Box row gap={12}>
-                <Text tone="secondary" grow>
-                  {countOf(total, 'design')}
-                </Text>
-                <Button label="Quick order" onPress={() => navigation.navigate('QuickOrder')} />
-                {upload}
+              <Box row wrap gap={8}>
+                {isWide && (
+                  <Text tone="secondary" grow>
+                    {countOf(total, 'design')}
+                  </Text>
+                )}
+                <Button
+                  grow={!isWide}
+                  label="Quick order"
+                  onPress={() => navigation.navigate('QuickOrder')}
+                />
+                <UploadButton grow={!isWide} kind="primary" many />
               </Box>
             )}
             <UploadProgress />
@@ -59,7 +65,7 @@ export default function LibraryScreen(): ReactElement {
         empty={
           library.data ? (
             <EmptyState icon={Images} message={emptyMessage}>
-              {upload}
+              <UploadButton kind="primary" many />
             </EmptyState>
           ) : (
             <Pending of={[library]} heights={[230, 230]} columns={2} />

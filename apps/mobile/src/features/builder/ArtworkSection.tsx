@@ -4,7 +4,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, useState } from 'react';
 import { useNavigate } from '../../data/navigation';
 import { useIsSignedIn } from '../../data/session';
-import { Box, Button, Text } from '../../ui';
+import { Box, Button, IconButton, Text } from '../../ui';
 import { ArtworkPicker } from '../../widgets/ArtworkPicker';
 import { UploadButton } from '../../widgets/UploadButton';
 import { UploadProgress } from '../../widgets/UploadProgress';
@@ -18,38 +18,40 @@ export function ArtworkSection({ data: { artwork }, plan, change }: SectionProps
     setPicking(false);
     change({ artworkId: id });
   }
+  const library = {
+    label: 'Library',
+    icon: Images,
+    onPress: () => (isSignedIn ? setPicking(true) : navigation.navigate('SignIn')),
+  };
   return (
     <Box gap={8}>
-      {artwork && (
-        <Box row gap={8}>
-          <Box grow>
+      <Box row wrap gap={artwork ? 0 : 8}>
+        {artwork && (
+          <Box grow style={{ minWidth: 120 }}>
             <Text variant="strong" numberOfLines={1}>
               {artwork.name}
             </Text>
             <Text variant="caption" tone="secondary">
               {artwork.detailPx === null
-                ? 'Vector art, sharp at any size'
+                ? 'Vector, sharp at any size'
                 : `${artwork.widthPx} × ${artwork.heightPx} px`}
             </Text>
           </Box>
-          <Button
-            label="Edit"
-            spokenAs="Edit artwork"
-            icon={WandSparkles}
-            onPress={() =>
-              navigation.navigate('Editor', { artworkId: artwork.id, widthIn: String(plan.piece.widthIn) })
-            }
-          />
-        </Box>
-      )}
-      <Box row gap={8}>
-        <UploadButton grow kind={artwork ? 'secondary' : 'primary'} onUploaded={choose} />
-        <Button
-          grow
-          label="Library"
-          icon={Images}
-          onPress={() => (isSignedIn ? setPicking(true) : navigation.navigate('SignIn'))}
-        />
+        )}
+        <UploadButton grow={!artwork} compact={Boolean(artwork)} kind="primary" onUploaded={choose} />
+        {artwork ? <IconButton {...library} /> : <Button grow {...library} />}
+        {artwork && (
+          <Box style={{ marginLeft: 4 }}>
+            <Button
+              label="Edit"
+              spokenAs="Edit artwork"
+              icon={WandSparkles}
+              onPress={() =>
+                navigation.navigate('Editor', { artworkId: artwork.id, widthIn: String(plan.piece.widthIn) })
+              }
+            />
+          </Box>
+        )}
       </Box>
       <UploadProgress />
       {isPicking && <ArtworkPicker onPick={choose} onClose={() => setPicking(false)} />}

@@ -16,7 +16,7 @@ import { SizeSection } from './SizeSection';
 import { useBuilderDraft } from './use-builder-draft';
 
 const PRICE_DEBOUNCE_MS = 150;
-const TITLES = { dtf: 'DTF transfer', uvdtf: 'UV-DTF transfer', specialty: 'Specialty transfer' };
+const TITLES = { dtf: 'DTF transfer', uvdtf: 'UV-DTF transfer', specialty: 'Specialty' };
 
 export default function BuilderScreen(): ReactElement {
   const title = TITLES[useParams('Builder').type] ?? 'Transfer';

@@ -8,7 +8,6 @@ import { useOffline } from '../../data/connection';
 import { useOpenTab } from '../../data/navigation';
 import { Button, Card, EmptyState, useIsWide } from '../../ui';
 import { Pending } from '../../widgets/Pending';
-import { ReorderChanges } from '../../widgets/ReorderChanges';
 import { Screen } from '../../widgets/Screen';
 import { AmountRow, TotalsCard } from '../../widgets/TotalsCard';
 import { CartLines } from './CartLines';
@@ -69,7 +68,6 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
         />
       }
     >
-      <ReorderChanges lines={lines} />
       <CartLines lines={lines} />
       <Button kind="quiet" label="Add something else" onPress={() => openTab('Home')} />
       {isWide && !isLoading && deliverySection}

@@ -1,11 +1,12 @@
 import { formatCents } from '@printshop/core';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useQuery } from '../../data/api';
-import { useOpenTab } from '../../data/navigation';
+import { useNavigate, useOpenTab } from '../../data/navigation';
 import { useIsSignedIn, useMe } from '../../data/session';
-import { Badge, Box, Button, Card, Icon, Section, Text, useIsWide } from '../../ui';
+import { Badge, Box, Button, Icon, Section, Tap, Text, useIsWide } from '../../ui';
 import { OrderCard } from '../../widgets/OrderCard';
 import { ProductTiles } from '../../widgets/ProductTiles';
 import { Screen } from '../../widgets/Screen';
@@ -35,16 +36,26 @@ function RecentOrders(): ReactElement | null {
 
 function CreditCard(): ReactElement | null {
   const me = useMe().data;
+  const navigation = useNavigate();
   if (!me) return null;
+  const balance = formatCents(me.storeCreditCents + me.cashbackCents);
   return (
-    <Card row>
+    <Tap
+      card
+      row
+      gap={12}
+      pad={16}
+      label={`Store credit, ${balance}`}
+      onPress={() => navigation.navigate('Credit')}
+    >
       <Icon icon={Wallet} tone="secondary" />
       <Text variant="strong">Store credit</Text>
       <Box grow>{me.vipStatus === 'active' && <Badge tone="vip" label="VIP" />}</Box>
-      <Text variant="title" figures>
-        {formatCents(me.storeCreditCents + me.cashbackCents)}
+      <Text variant="heading" figures>
+        {balance}
       </Text>
-    </Card>
+      <Icon icon={ChevronRight} tone="secondary" />
+    </Tap>
   );
 }
 
@@ -58,8 +69,6 @@ export default function HomeScreen(): ReactElement {
       <RecentOrders />
       <Section title="Start an order">
         <ProductTiles />
-      </Section>
-      <Section title="Many designs">
         <ManyDesigns />
       </Section>
       <CreditCard />

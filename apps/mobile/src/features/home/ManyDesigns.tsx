@@ -16,7 +16,9 @@ export function ManyDesigns(): ReactElement {
         <ListRow
           label="Quick order"
           detail={
-            waiting > 0 ? `Continue with ${countOf(waiting, 'design')}` : 'One table, at the best price'
+            waiting > 0
+              ? `Continue with ${countOf(waiting, 'design')}`
+              : 'Many designs at once, at the best price'
           }
           icon={Files}
           onPress={() => navigation.navigate('QuickOrder')}

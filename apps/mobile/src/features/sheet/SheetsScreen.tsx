@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useAction, usePages, useQuery } from '../../data/api';
 import { countOf, formatDate } from '../../data/format';
 import { useNavigate } from '../../data/navigation';
-import { Box, Button, Card, EmptyState, IconButton, Notice, Tap, Text, Thumb } from '../../ui';
+import { Box, Button, Card, EmptyState, IconButton, Notice, Tap, Text, Thumb, useIsWide } from '../../ui';
 import { List } from '../../ui/List';
 import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { Pending } from '../../widgets/Pending';
@@ -64,6 +64,7 @@ function SheetCard({ sheet, onDelete }: { sheet: SavedSheet; onDelete: () => voi
 
 export default function SheetsScreen(): ReactElement {
   const navigation = useNavigate();
+  const isWide = useIsWide();
   const sheets = usePages('listGangSheets', {});
   const [remove] = useAction('deleteGangSheet');
   const [doomed, setDoomed] = useState<SavedSheet>();
@@ -77,13 +78,15 @@ export default function SheetsScreen(): ReactElement {
         header={
           <Box row wrap gap={8}>
             <Button
+              grow={!isWide}
               kind="primary"
               label="Build a sheet"
               icon={LayoutDashboard}
               onPress={() => navigation.push('SheetBuilder')}
             />
             <Button
-              label="Upload one"
+              grow={!isWide}
+              label="Upload"
               spokenAs="Upload a finished sheet"
               icon={FileUp}
               onPress={() => navigation.push('FinishedSheet')}

@@ -59,7 +59,7 @@ export default function CreditScreen(): ReactElement {
           <Text variant="display" tone="onInk" figures>
             {formatCents(me.storeCreditCents + me.cashbackCents)}
           </Text>
-          <Text tone="onInkSecondary">Comes off your next order.</Text>
+          <Text tone="onInkSecondary">Credit comes off your next order.</Text>
         </InkCard>
       )}
       {!entries && <Pending of={[account, history]} heights={[200]} />}

@@ -67,6 +67,12 @@ function Member({ membership, shop }: { membership: Membership; shop: ShopInfo }
   const own = shop.vipTiers.find(({ id }) => id === membership.tierId);
   const [chosen, choose] = useState<typeof own>();
   const tier = chosen ?? own ?? best;
+  // For anyone who can join, the tiers come first, so that Join is in view without scrolling.
+  const benefits = (
+    <Section title="Benefits">
+      <Benefits shop={shop} percentOff={tier?.percentOff ?? 0} />
+    </Section>
+  );
   return (
     <>
       <InkCard
@@ -80,9 +86,7 @@ function Member({ membership, shop }: { membership: Membership; shop: ShopInfo }
         </Text>
         <Text tone="onInkSecondary">{standing(membership)}</Text>
       </InkCard>
-      <Section title="Benefits">
-        <Benefits shop={shop} percentOff={tier?.percentOff ?? 0} />
-      </Section>
+      {isActive && benefits}
       {tier && (
         <Section title="Tiers">
           <Box role="radiogroup" aria-label="Tier" gap={8}>
@@ -109,6 +113,7 @@ function Member({ membership, shop }: { membership: Membership; shop: ShopInfo }
           )}
         </Section>
       )}
+      {!isActive && benefits}
       <Card padY={4}>
         <ListRow label="Credit and cashback" icon={Wallet} onPress={() => navigate('Credit')} />
       </Card>
