@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { placement, savedJob } from './paired-job';
 import { byId, cents, defineRoutes, id, text } from './route';
 
 export const MAX_CART_LINES = 1000;
@@ -32,13 +33,21 @@ export const pricedLine = lineChoice.extend({
   thumbUrl: z.string().nullable(),
   /** A blank's catalog product. */
   productId: id.optional(),
+  /** A line's position in its paired job. The others name the first in `pairedLineId`. */
+  jobIndex: z.int().optional(),
+  /** On a job's first line, whose picture is the mock-up. */
+  job: savedJob.optional(),
+  /** Where a job's transfer goes. */
+  placement: placement.optional(),
+  /** The part of a blank's unit price that pays for pressing. */
+  pressingCents: cents.optional(),
   heightIn: z.number().nullable(),
   unitPriceCents: cents,
   totalCents: cents,
 });
 
 export const lineProblem = z.object({
-  code: z.enum(['artwork_missing', 'discontinued', 'short_stock', 'bad_size']),
+  code: z.enum(['artwork_missing', 'discontinued', 'short_stock', 'bad_size', 'wrong_finish']),
   message: z.string(),
 });
 export type LineProblem = z.output<typeof lineProblem>;

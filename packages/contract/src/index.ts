@@ -13,6 +13,8 @@ export * from './membership';
 export * from './notifications';
 export * from './orders';
 export * from './owner';
+export * from './paired-job';
+export * from './pairing';
 export * from './problems';
 export * from './production';
 export * from './refunds';

@@ -14,6 +14,7 @@ import { membershipRoutes } from './membership';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
 import { ownerRoutes } from './owner';
+import { pairingRoutes } from './pairing';
 import { problemRoutes } from './problems';
 import { productionRoutes } from './production';
 import { reorderRoutes } from './reorder';
@@ -40,6 +41,7 @@ export const routes = {
   ...membershipRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...pairingRoutes,
   ...problemRoutes,
   ...productionRoutes,
   ...reorderRoutes,

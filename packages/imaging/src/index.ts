@@ -1,5 +1,8 @@
 export { composeSheet, type SheetPiece } from './compose-sheet';
+export { drawMockUp, type MockUpPrint, vanishingShare } from './draw-mock-up';
 export { editPicture } from './edit-picture';
+export { type Lettering, measureLetterings, outlineLettering } from './lettering/set-lettering';
+export { writeLettering } from './lettering/write-lettering';
 export { drawSheetProof, drawSheetThumb } from './picture-sheet';
 export { drawPageThumbs, readUpload, type UploadedPicture } from './read-upload';
 export { type PrintSource, renderPiece } from './render-piece';

@@ -14,6 +14,8 @@ export interface TableOptions {
 export interface Table {
   /** The `headerKey` of each column. */
   keys: string[];
+  /** As written, for messages and for a heading such as "#" that has no key. */
+  headings: string[];
   /** Undefined for a workbook, whose rows leave out empty cells at their end. */
   separator: string | undefined;
   /** The rows under the header, trimmed, less empty rows and repeats of the header. */
@@ -61,6 +63,7 @@ async function findHeader(
       if (isHeader(keys))
         return {
           keys,
+          headings: row.cells.map((cell) => cell.trim()),
           separator,
           batches: rowsUnder(row, rows.slice(at + 1), batches),
           close: () => batches.return(undefined),

@@ -16,6 +16,7 @@ import * as membership from './membership/routes';
 import * as notifications from './notifications/routes';
 import * as orders from './orders/routes';
 import * as owner from './owner/routes';
+import * as pairing from './pairing/routes';
 import * as payments from './payments/routes';
 import * as problems from './problems/routes';
 import * as production from './production/routes';
@@ -46,6 +47,7 @@ const features: { handlers?: Handler[]; workers?: Worker<Shop>[] }[] = [
   notifications,
   orders,
   owner,
+  pairing,
   payments,
   problems,
   production,

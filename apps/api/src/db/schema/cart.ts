@@ -1,4 +1,4 @@
-import type { LineChoice } from '@printshop/contract';
+import type { LineChoice, SavedJob } from '@printshop/contract';
 import { bigserial, index, integer, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { primaryId } from '../columns';
 import { ownerId } from './users';
@@ -10,13 +10,16 @@ export const carts = pgTable('carts', {
   version: integer().notNull().default(0),
 });
 
+/** A paired job is one row, which pricing turns into its blanks and transfers. */
+export type StoredJob = SavedJob & { kind: 'job' };
+
 export const cartLines = pgTable(
   'cart_lines',
   {
     id: primaryId(),
     userId: ownerId(),
     position: bigserial({ mode: 'number' }),
-    choice: jsonb().$type<LineChoice>().notNull(),
+    choice: jsonb().$type<LineChoice | StoredJob>().notNull(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -1,4 +1,10 @@
-import { type Cart, type LineChoice, type LineProblem, MAX_CART_LINES } from '@printshop/contract';
+import {
+  type Cart,
+  type LineChoice,
+  type LineProblem,
+  MAX_CART_LINES,
+  MAX_QUANTITY,
+} from '@printshop/contract';
 import { sum } from '@printshop/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { ApiError, found, invalidField } from '../../api-error';
@@ -12,6 +18,8 @@ import { priceCart, toCart } from './price-cart';
 
 /** The most that a card payment can be, less room for tax and shipping. */
 const MAX_SUBTOTAL_CENTS = 50_000_000;
+/** A paired job counts as one line. This bounds what jobs come to, with a line for each name. */
+const MAX_ITEMS = 2500;
 
 /** Asks checkout to close the customer's open checkout if its cart has moved on. */
 export const cartChangedJob = defineJob<{ userId: string }>('close-stale-checkout');
@@ -56,6 +64,7 @@ export const lockCart = async (tx: Tx, userId: string): Promise<number> =>
 
 function refusal({ code, message }: LineProblem): ApiError {
   if (code === 'short_stock') return new ApiError('out_of_stock', message, { fields: { quantity: message } });
+  if (code === 'wrong_finish') return invalidField('transferProductId', message);
   return code === 'bad_size' ? invalidField('widthIn', message) : new ApiError('not_found', message);
 }
 
@@ -66,10 +75,15 @@ export function changeCart(shop: Shop, userId: string, change: (tx: Tx) => Promi
     const mustBeSound = await change(tx);
     const lines = await priceCart(tx, userId);
     const [problem] = lines
-      .filter((line) => mustBeSound.includes(line.shown.id))
+      .filter(({ shown }) => mustBeSound.includes((shown.jobIndex && shown.pairedLineId) || shown.id))
       .flatMap((line) => line.problems);
     if (problem) throw refusal(problem);
-    if (lines.length > MAX_CART_LINES)
+    if (lines.length > MAX_ITEMS)
+      throw new ApiError(
+        'over_limit',
+        'A cart holds 2,500 names and other lines. Check out, then start another.',
+      );
+    if (lines.filter(({ shown }) => !shown.jobIndex).length > MAX_CART_LINES)
       throw new ApiError('over_limit', 'A cart holds 1,000 lines. Check out, then start another.');
     if (mustBeSound.length > 0 && sum(lines.map((line) => line.shown.totalCents)) > MAX_SUBTOTAL_CENTS)
       throw new ApiError('over_limit', 'A cart holds up to $500,000 of goods. Split the order.');
@@ -97,12 +111,31 @@ async function readChoice(tx: Tx, userId: string, id: string): Promise<LineChoic
     .select()
     .from(cartLines)
     .where(and(eq(cartLines.id, id), eq(cartLines.userId, userId)));
-  return found(line, 'cart line').choice;
+  const { choice } = found(line, 'cart line');
+  if (choice.kind === 'job')
+    throw new ApiError('conflict', 'This line is part of a paired job. Change the job.');
+  return choice;
 }
 
 export async function addLine(tx: Tx, userId: string, choice: LineChoice): Promise<string> {
   if (choice.pairedLineId) await readChoice(tx, userId, choice.pairedLineId);
   return only(await insertLine(tx, { userId, choice: tidy(choice) })).id;
+}
+
+/** Keeps the transfers that name a blank line in proportion to it. */
+async function scaleTransfers(tx: Tx, userId: string, blankId: string, by: number): Promise<void> {
+  const paired = await tx
+    .select()
+    .from(cartLines)
+    .where(and(eq(cartLines.userId, userId), sql`${cartLines.choice}->>'pairedLineId' = ${blankId}`));
+  for (const { id, choice } of paired) {
+    if (choice.kind !== 'transfer' || choice.gangSheetId || choice.gangSize) continue;
+    const quantity = Math.min(MAX_QUANTITY, Math.max(1, Math.round(choice.quantity * by)));
+    await tx
+      .update(cartLines)
+      .set({ choice: { ...choice, quantity } })
+      .where(eq(cartLines.id, id));
+  }
 }
 
 export async function updateLine(
@@ -112,7 +145,10 @@ export async function updateLine(
   changes: Partial<LineChoice>,
 ): Promise<string> {
   if (changes.pairedLineId) await readChoice(tx, userId, changes.pairedLineId);
-  const choice = tidy({ ...(await readChoice(tx, userId, id)), ...changes });
+  const before = await readChoice(tx, userId, id);
+  const choice = tidy({ ...before, ...changes });
+  if (choice.kind === 'blank' && choice.quantity !== before.quantity)
+    await scaleTransfers(tx, userId, id, choice.quantity / before.quantity);
   await tx.update(cartLines).set({ choice }).where(eq(cartLines.id, id));
   return id;
 }

@@ -1,0 +1,4 @@
+export { type CheckedJob, checkJob } from './check-job';
+export { expandJob, type JobLine, jobLineId } from './expand-job';
+export { findFaintPlacements, storeMockUp } from './mock-up';
+export { refuseProblems, sampleOf, toRosterPrint } from './set-roster';

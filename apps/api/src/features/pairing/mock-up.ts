@@ -1,0 +1,77 @@
+import type { PairedDesign } from '@printshop/contract';
+import { sizeAtWidth } from '@printshop/core';
+import { type Fit, type PrintSpot, shownFit, spotOf, toRgb, vanishesOn } from '@printshop/core/pairing';
+import type { MockUpPrint } from '@printshop/imaging';
+import { found } from '../../api-error';
+import type { Shop } from '../../shop';
+import { type ArtworkRow, storeUnlisted } from '../artwork';
+import { withScratch } from '../files';
+import type { CheckedJob } from './check-job';
+import { widthOn } from './expand-job';
+import { sampleOf } from './set-roster';
+
+/** A design is faint when this much of its ink is lost on the blank. */
+const FAINT_SHARE = 0.4;
+
+/** Draws the job to scale, with one roster row as the example. */
+export async function storeMockUp(
+  shop: Shop,
+  userId: string,
+  { job, hex, fits, rosterFits, artworks, prints }: CheckedJob,
+  shownIndex = 0,
+): Promise<ArtworkRow> {
+  const fit = shownFit(fits) as Fit;
+  const layers = job.designs.flatMap(
+    (design): ({ spot: PrintSpot } & ({ key: string } | { svg: string }))[] => {
+      const artwork = found(artworks.get(design.artworkId), 'artwork');
+      const spot = spotOf(fit, design.placement, sizeAtWidth(artwork, widthOn(job, design, fit, artwork)));
+      // A print far larger than the picture is refused by pricing, and would take long to draw.
+      return spot && spot.width < 4 && spot.height < 4 ? [{ spot, key: artwork.previewKey }] : [];
+    },
+  );
+  const sample = await sampleOf(shop, prints[shownIndex]);
+  const spot =
+    sample && job.lettering && spotOf(rosterFits[shownIndex] ?? fit, job.lettering.placement, sample);
+  if (sample && spot) layers.push({ spot, svg: sample.svg });
+
+  const sideCount = Math.max(1, new Set(layers.map((layer) => layer.spot.side)).size);
+  const write = ({ png }: { png: string }): Promise<unknown> =>
+    withScratch(shop, async (folder) => {
+      const drawn: MockUpPrint[] = [];
+      for (const layer of layers)
+        drawn.push(
+          'key' in layer ? { spot: layer.spot, path: await shop.files.localPath(layer.key, folder) } : layer,
+        );
+      await shop.pool.run('drawMockUp', [fit.shape, hex, drawn, { widthPx, heightPx }, png]);
+    });
+  const [widthPx, heightPx] = [800 * sideCount, 1000];
+  const recipe = [fit.shape, hex, layers];
+  const [row] = await storeUnlisted(shop, userId, [
+    { name: 'Mock-up', widthPx, heightPx, recipe, isVector: false, write },
+  ]);
+  return found(row, 'mock-up');
+}
+
+export async function findFaintPlacements(
+  shop: Shop,
+  { job: { designs, lettering, roster }, hex, artworks, settings }: CheckedJob,
+): Promise<PairedDesign['placement'][]> {
+  // Foil and leatherette come in their own color, whatever the picture's is.
+  const hasOwnColors = ({ transferProductId }: { transferProductId: string }): boolean =>
+    !settings.transferProducts.find(({ id }) => id === transferProductId)?.oneColor;
+  const faint: PairedDesign['placement'][] = [];
+  await withScratch(shop, async (folder) => {
+    for (const { artworkId, placement } of designs.filter(hasOwnColors)) {
+      const key = artworks.get(artworkId)?.thumbKey;
+      const share = key
+        ? await shop.pool.run('vanishingShare', [await shop.files.localPath(key, folder), hex])
+        : 0;
+      if (share >= FAINT_SHARE) faint.push(placement);
+    }
+  });
+  if (lettering && roster.length > 0 && hasOwnColors(lettering)) {
+    const inks = [lettering.color, lettering.outlineColor ?? lettering.color];
+    if (inks.every((ink) => vanishesOn(toRgb(ink), toRgb(hex)))) faint.push(lettering.placement);
+  }
+  return faint;
+}

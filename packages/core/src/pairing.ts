@@ -1,0 +1,130 @@
+import type { Shape } from './blanks/shapes';
+import { tidySize } from './blanks/sizes';
+import { measureBlank, type Placement, type Side } from './illustrations';
+import { roundIn, type SizeIn, type SizePx, toHundredths } from './inches';
+
+export type SizeGroup = 'infant' | 'toddler' | 'youth' | 'adult' | 'plus';
+/** The shop's preset widths. One for a size group has an id such as `front-youth`. */
+export type Presets = readonly { id: string; widthIn: number }[];
+
+export const PLACEMENT_NAMES: Record<Placement, string> = {
+  front: 'Front',
+  back: 'Back',
+  leftChest: 'Left chest',
+  sleeve: 'Sleeve',
+  neck: 'Neck label',
+  face: 'Face',
+  wrap: 'Wrap',
+};
+
+/** Each of these is drawn as the one size it comes in, or as the child's size that it is. */
+const UNGRADED: Shape[] = ['bodysuit', 'cap', 'beanie', 'tote', 'apron'];
+const GRADED_PLACEMENTS: Placement[] = ['front', 'back', 'leftChest'];
+
+/** One size group of one product. */
+export interface Fit {
+  shape: Shape;
+  group: SizeGroup;
+  presets: Presets;
+  /** The garment against its drawing: under 1 for children's sizes. */
+  scale: number;
+}
+
+const presetIn = (presets: Presets, placement: Placement, group?: SizeGroup): number | undefined => {
+  const id = [placement === 'leftChest' ? 'left-chest' : placement, group].filter(Boolean).join('-');
+  return presets.find((preset) => preset.id === id)?.widthIn;
+};
+
+function gradeOf(presets: Presets, placement: Placement, group: SizeGroup): number | undefined {
+  const [own, adult] = [presetIn(presets, placement, group), presetIn(presets, placement)];
+  return own && adult && own / adult;
+}
+
+function groupOf(productName: string, size: string): SizeGroup {
+  if (/^(NB|[\d-]+ ?M)$/.test(size)) return 'infant';
+  if (/^[\d/]+T$/.test(size)) return 'toddler';
+  if (/^Y\d?X?[SML]$/.test(size) || /\b(youth|kids)\b/i.test(productName)) return 'youth';
+  return /^\dXLT?$/.test(size) ? 'plus' : 'adult';
+}
+
+export function fitOf({ shape, name }: { shape: Shape; name: string }, size: string, presets: Presets): Fit {
+  const isGraded = !UNGRADED.includes(shape) && !areaOf(shape, 'face');
+  const group = isGraded ? groupOf(name, tidySize(size)) : 'adult';
+  return { shape, group, presets, scale: Math.min(1, gradeOf(presets, 'front', group) ?? 1) };
+}
+
+/** The fit that a mock-up shows: the one nearest to an adult's. */
+export const shownFit = (fits: Fit[]): Fit | undefined =>
+  fits.find(({ group }) => group === 'adult') ?? [...fits].sort((a, b) => b.scale - a.scale)[0];
+
+const areaOf = (shape: Shape, placement: Placement) =>
+  measureBlank(shape).printAreas.find((area) => area.placement === placement);
+
+/** The largest print, or undefined where the product has no such place. */
+export function printAreaOf({ shape, scale }: Fit, placement: Placement): SizeIn | undefined {
+  const area = areaOf(shape, placement);
+  const by = GRADED_PLACEMENTS.includes(placement) ? scale : 1;
+  return area && { widthIn: roundIn(area.widthIn * by), heightIn: roundIn(area.heightIn * by) };
+}
+
+export const widestIn = (area: SizeIn, { widthPx, heightPx }: SizePx): number =>
+  Math.min(area.widthIn, Math.floor((toHundredths(area.heightIn) * widthPx) / heightPx) / 100);
+
+/** What a new design starts at, before it is cut down to its print area. */
+export const startingWidthIn = ({ shape, presets }: Fit, placement: Placement): number =>
+  presetIn(presets, placement, shape === 'bodysuit' && placement === 'front' ? 'infant' : undefined) ??
+  areaOf(shape, placement)?.widthIn ??
+  0;
+
+/** An adult width as it follows a size group. It never outgrows that group's print area. */
+export function gradedWidthIn(fit: Fit, placement: Placement, widthIn: number, picture: SizePx): number {
+  const area = printAreaOf(fit, placement);
+  if (fit.group === 'adult' || !area || !GRADED_PLACEMENTS.includes(placement)) return widthIn;
+  const grade = gradeOf(fit.presets, placement, fit.group) ?? fit.scale;
+  return Math.min(roundIn(widthIn * grade), widestIn(area, picture));
+}
+
+/** Where a print lies on a blank's 4:5 picture. Lengths are shares of the picture's width. */
+export interface PrintSpot {
+  side: Side;
+  centerX: number;
+  top: number;
+  width: number;
+  height: number;
+  /** Less than `width` for a wrap, whose ends go around the back. */
+  visibleWidth: number;
+  /** Clockwise, about the middle of the top edge. */
+  rotationDeg: number;
+}
+
+export function spotOf({ shape, scale }: Fit, placement: Placement, size: SizeIn): PrintSpot | undefined {
+  const area = areaOf(shape, placement);
+  if (!area) return undefined;
+  const pictureIn = measureBlank(shape).widthIn;
+  const width = size.widthIn / scale / pictureIn;
+  const faceIn = placement === 'wrap' ? areaOf(shape, 'face')?.widthIn : undefined;
+  return {
+    side: area.side,
+    centerX: area.centerXIn / pictureIn,
+    top: area.topIn / pictureIn,
+    width,
+    height: size.heightIn / scale / pictureIn,
+    visibleWidth: Math.min(width, faceIn ? faceIn / pictureIn : width),
+    rotationDeg: area.rotationDeg,
+  };
+}
+
+export type Rgb = [red: number, green: number, blue: number];
+
+export const toRgb = (hex: string): Rgb =>
+  [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16)) as Rgb;
+
+const luminance = ([red, green, blue]: Rgb): number =>
+  0.2126 * (red / 255) ** 2.2 + 0.7152 * (green / 255) ** 2.2 + 0.0722 * (blue / 255) ** 2.2 + 0.05;
+
+/** Ink vanishes when it is near the blank in both lightness and color: black on navy, but not red on green. */
+export function vanishesOn(ink: Rgb, blank: Rgb): boolean {
+  const distance = Math.hypot(1.6 * (ink[0] - blank[0]), 2 * (ink[1] - blank[1]), 1.6 * (ink[2] - blank[2]));
+  const contrast = luminance(ink) / luminance(blank);
+  return distance < 220 && Math.max(contrast, 1 / contrast) < 1.8;
+}
