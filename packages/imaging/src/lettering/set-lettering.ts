@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LetteringFont } from '@printshop/contract';
 import { roundIn, type SizeIn } from '@printshop/core';
-import type { Font } from 'fontkit/core';
+import type { Font } from 'fontkit';
 
 /** A long name is narrowed this far before it is made smaller. */
 const NARROWEST = 0.6;
@@ -36,13 +35,8 @@ const opened = new Map<string, Font>();
 async function openFont(folder: string, name: LetteringFont): Promise<Font> {
   const known = opened.get(name);
   if (known) return known;
-  // The package's main entry adds shapers for other scripts, whose data files do not survive bundling.
-  const [fontkit, { TTFFont }] = await Promise.all([
-    import('fontkit/core'),
-    import('fontkit/formats/TTFFont'),
-  ]);
-  if (opened.size === 0) fontkit.registerFormat(TTFFont);
-  const font = fontkit.create(await readFile(join(folder, `${name}.ttf`))) as Font;
+  const { open } = await import('fontkit');
+  const font = (await open(join(folder, `${name}.ttf`))) as Font;
   opened.set(name, font);
   return font;
 }

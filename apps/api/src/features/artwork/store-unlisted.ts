@@ -65,6 +65,18 @@ export function unlistedRow(userId: string, { name, widthPx, heightPx, isVector 
   };
 }
 
+const draw = (shop: Shop, userId: string, drawing: Drawn): Promise<ArtworkRow> =>
+  withScratch(shop, async (folder) => {
+    const row = { ...unlistedRow(userId, drawing), uploadId: uploadIdOf(drawing) };
+    const paths = { svg: join(folder, 'drawn.svg'), png: join(folder, 'drawn.png') };
+    await drawing.write(paths);
+    // Without outlines the two keys are one, which holds the PNG.
+    const own = Object.entries({ [row.originalKey]: paths.svg, [row.currentKey]: paths.png });
+    for (const [, path] of own) row.storedBytes += statSync(path).size;
+    await Promise.all(own.map(([key, path]) => shop.files.put(key, path)));
+    return row;
+  });
+
 /** Stores drawings as artwork that can be ordered but is not in the library. Returns a row for each. */
 export async function storeUnlisted(shop: Shop, userId: string, drawings: Drawn[]): Promise<ArtworkRow[]> {
   const { db, files } = shop;
@@ -75,20 +87,11 @@ export async function storeUnlisted(shop: Shop, userId: string, drawings: Drawn[
     return new Map(rows.map((row) => [row.uploadId, row]));
   }
   let stored = await readStored();
-  const missing = [...wanted].filter(([uploadId]) => !stored.has(uploadId));
+  const missing = [...wanted].flatMap(([uploadId, drawing]) => (stored.has(uploadId) ? [] : drawing));
   if (missing.length > 0) {
     await checkStorage(shop, userId);
-    const rows = await withScratch(shop, (folder) =>
-      pLimit(DRAWN_AT_ONCE).map(missing, async ([uploadId, drawing]) => {
-        const row = { ...unlistedRow(userId, drawing), uploadId };
-        const paths = { svg: join(folder, `${row.id}.svg`), png: join(folder, `${row.id}.png`) };
-        await drawing.write(paths);
-        const own = Object.entries({ [row.originalKey]: paths.svg, [row.currentKey]: paths.png });
-        for (const [, path] of own) row.storedBytes += statSync(path).size;
-        await Promise.all(own.map(([key, path]) => files.put(key, path)));
-        return row;
-      }),
-    );
+    const inTurn = pLimit(DRAWN_AT_ONCE);
+    const rows = await Promise.all(missing.map((drawing) => inTurn(() => draw(shop, userId, drawing))));
     await db.insert(artworks).values(rows).onConflictDoNothing();
     stored = await readStored();
     // Another request drew these first.
