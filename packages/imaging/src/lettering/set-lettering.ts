@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { LetteringFont } from '@printshop/contract';
 import { roundIn, type SizeIn } from '@printshop/core';
@@ -35,8 +36,8 @@ const opened = new Map<string, Font>();
 async function openFont(folder: string, name: LetteringFont): Promise<Font> {
   const known = opened.get(name);
   if (known) return known;
-  const { open } = await import('fontkit');
-  const font = (await open(join(folder, `${name}.ttf`))) as Font;
+  const { create } = await import('fontkit');
+  const font = create(await readFile(join(folder, `${name}.ttf`))) as Font;
   opened.set(name, font);
   return font;
 }
