@@ -23,6 +23,7 @@ CREATE TABLE "artworks" (
 	"vector" jsonb,
 	"survey" jsonb NOT NULL,
 	"missing_fonts" text[] DEFAULT '{}' NOT NULL,
+	"has_linked_pictures" boolean DEFAULT false NOT NULL,
 	"original_key" text NOT NULL,
 	"current_key" text NOT NULL,
 	"print_key" text NOT NULL,

@@ -145,6 +145,8 @@ test('an SVG reaches no file or address, and is served as a download', async () 
     .finally(() => server.close());
   expect((await colorsOf(artwork))(0.5, 0.5)[3]).toBe(0);
   expect(requests).toEqual([]);
+  const { findings } = await pat.call('preflightArtwork', { id: artwork.id, widthIn: 1, finishId: 'dtf' });
+  expect(findings.map(({ code }) => code)).toContain('linked_pictures');
   const { headers } = await fetch(shop.url + artwork.originalUrl);
   expect(headers.get('content-disposition')).toMatch(/^attachment/);
   expect(headers.get('content-security-policy')).toContain('sandbox');

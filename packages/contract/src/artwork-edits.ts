@@ -37,7 +37,16 @@ export const region = z.object({ x: share, y: share, width: share, height: share
 export type Region = z.output<typeof region>;
 
 export const finding = z.object({
-  code: z.enum(['low_dpi', 'background', 'soft_transparency', 'thin_lines', 'specks', 'fonts', 'margins']),
+  code: z.enum([
+    'low_dpi',
+    'background',
+    'soft_transparency',
+    'thin_lines',
+    'specks',
+    'fonts',
+    'linked_pictures',
+    'margins',
+  ]),
   title: z.string(),
   message: z.string(),
   regions: z.array(region),

@@ -30,8 +30,13 @@ export const openRaster = ({ data, width, height }: Raster): Sharp =>
   sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false });
 
 export function alphaOf({ data }: Raster): Uint8Array {
-  const alpha = new Uint8Array(data.length / 4);
-  for (let at = 0; at < alpha.length; at++) alpha[at] = data[4 * at + 3]!;
+  const count = data.length >> 2;
+  const alpha = new Uint8Array(count);
+  for (let at = 0; at < count; at++) {
+    const value = data[4 * at + 3]!;
+    // A page of memory that is never written costs nothing.
+    if (value) alpha[at] = value;
+  }
   return alpha;
 }
 

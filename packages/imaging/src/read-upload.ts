@@ -91,6 +91,7 @@ async function readRaster(path: string, format: Format, folder: string): Promise
     dpi: meta.density && meta.density > 72 && meta.density < 100_000 ? Math.round(meta.density) : null,
     pageCount: 1,
     missingFonts: [],
+    hasLinkedPictures: false,
     vector: null,
     printsOriginal: format === 'jpg',
   };

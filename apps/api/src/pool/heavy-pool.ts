@@ -1,12 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { ERROR_STATUS, type ErrorCode } from '@printshop/contract';
-import workerpool from 'workerpool';
 import { ApiError } from '../api-error';
-import { distPath } from '../dist-path';
 import type { HeavyTasks } from './heavy-worker';
+import { createLanes } from './lanes';
 
 const MAX_WAITING = 200;
 const TIME_LIMIT_MS = 120_000;
+/** As many as fit beside the shop in 2 GB, each with a 9-megapixel picture. */
+const MAX_WORKERS = 3;
 
 /** Child processes for pixel and geometry work, so that one file can neither stall nor crash the shop. */
 export interface HeavyPool {
@@ -14,23 +15,21 @@ export interface HeavyPool {
   run<Name extends keyof HeavyTasks>(
     name: Name,
     args: Parameters<HeavyTasks[Name]>,
-    options?: { timeLimitMs: number },
+    options?: { timeLimitMs?: number; usesModel?: boolean },
   ): Promise<Awaited<ReturnType<HeavyTasks[Name]>>>;
   close(): Promise<void>;
 }
 
 export function createHeavyPool(): HeavyPool {
-  const pool = workerpool.pool(distPath('heavy-worker.js'), {
-    workerType: 'process',
-    maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
-    forkOpts: { serialization: 'advanced', execArgv: ['--max-old-space-size=1024'] },
-  });
+  const lanes = createLanes(Math.min(MAX_WORKERS, Math.max(2, availableParallelism() - 1)));
   return {
-    async run(name, args, options) {
-      if (pool.stats().pendingTasks >= MAX_WAITING)
+    async run(name, args, { timeLimitMs = TIME_LIMIT_MS, usesModel = false } = {}) {
+      if (lanes.waitingCount() >= MAX_WAITING)
         throw new ApiError('unavailable', 'The shop is very busy. Try again in a moment.');
       try {
-        return (await pool.exec(name, args).timeout(options?.timeLimitMs ?? TIME_LIMIT_MS)) as never;
+        return (await lanes.use(usesModel, async (worker) =>
+          worker.exec(name, args).timeout(timeLimitMs),
+        )) as never;
       } catch (error) {
         const { code, message, name: kind } = error as Error & { code?: string };
         if (code && code in ERROR_STATUS) throw new ApiError(code as ErrorCode, message);
@@ -39,6 +38,6 @@ export function createHeavyPool(): HeavyPool {
         throw error;
       }
     },
-    close: async () => void (await pool.terminate(true)),
+    close: lanes.close,
   };
 }

@@ -36,11 +36,18 @@ function blurAndTurn({ values, channels, width, height }: Field, radius: number)
     for (let c = 0; c < channels; c++) {
       const row = y * width * channels + c;
       let sum = 0;
-      for (let x = -radius; x < width; x++) {
-        if (x + radius < width) sum += values[row + (x + radius) * channels]!;
-        if (x > radius) sum -= values[row + (x - radius - 1) * channels]!;
-        const count = Math.min(width - 1, x + radius) - Math.max(0, x - radius) + 1;
-        if (x >= 0) turned[(x * height + y) * channels + c] = sum / count;
+      for (let x = 0; x < Math.min(radius, width); x++) sum += values[row + x * channels]!;
+      for (let x = 0, count = Math.min(radius, width); x < width; x++) {
+        if (x + radius < width) {
+          sum += values[row + (x + radius) * channels]!;
+          count++;
+        }
+        if (x > radius) {
+          sum -= values[row + (x - radius - 1) * channels]!;
+          count--;
+        }
+        // Most of a field is zero, and writing across rows is slow.
+        if (sum !== 0) turned[(x * height + y) * channels + c] = sum / count;
       }
     }
   }

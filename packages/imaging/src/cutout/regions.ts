@@ -25,6 +25,15 @@ export interface Regions {
 const wordsOf = (mask: Uint8Array): DataView => new DataView(mask.buffer, mask.byteOffset, mask.length);
 const ONES = 0x01010101;
 
+function endOfRun(mask: Uint8Array, words: DataView, start: number, rowEnd: number): number {
+  const value = mask[start]!;
+  const word = Math.imul(value, ONES);
+  let end = start;
+  while (end + 4 <= rowEnd && words.getInt32(end, true) === word) end += 4;
+  while (end < rowEnd && mask[end] === value) end++;
+  return end;
+}
+
 /** Splits a mask into connected areas. Ones join at corners and zeros do not, so areas nest as a tree. */
 export function findRegions(mask: Uint8Array, { width, height }: Size): Regions {
   const words = wordsOf(mask);
@@ -40,8 +49,7 @@ export function findRegions(mask: Uint8Array, { width, height }: Size): Regions 
     const [rowStart, rowEnd, firstRun] = [y * width, (y + 1) * width, starts.length];
     for (let start = rowStart, end = start; start < rowEnd; start = end) {
       const value = mask[start]!;
-      while (end + 4 <= rowEnd && words.getUint32(end) === value * ONES) end += 4;
-      while (end < rowEnd && mask[end] === value) end++;
+      end = endOfRun(mask, words, start, rowEnd);
       const run = starts.length;
       starts.push(start);
       links.push(run);
@@ -108,38 +116,54 @@ export const longSide = (region: Region): number =>
 export const DEPTH_UNIT = 3;
 
 const FAR = 60_000;
+/** Whether a run begins or ends at the picture's border, in the direction of the sweep. */
+const OPENS_ROW = 1;
+const CLOSES_ROW = 2;
 
-/** Lowers the depths along one row from the pixels already passed. `way` is 1 going forward and -1 going back. */
-function sweepRow(
+/**
+ * Lowers the depths of one run of ones from the pixels already passed. `way` is 1 going forward and -1 going back.
+ * `back` is the step to the row already passed, or 0 in the first.
+ */
+function sweepRun(
   depth: Uint16Array,
-  mask: DataView,
-  start: number,
-  width: number,
+  from: number,
+  to: number,
   way: number,
   back: number,
+  edges: number,
 ): void {
-  for (let n = 0, i = start, last = FAR; n < width; n++, i += way) {
-    if (mask.getUint8(i) === 0) {
-      last = 0;
-      for (; n + 4 < width && mask.getInt32(way > 0 ? i + 1 : i - 4) === 0; n += 4) i += 4 * way;
-      continue;
-    }
-    last = Math.min(last + 3, way > 0 ? FAR : depth[i]!);
-    if (back !== 0) {
-      last = Math.min(last, depth[i - back]! + 3);
-      if (n > 0) last = Math.min(last, depth[i - back - way]! + 4);
-      if (n < width - 1) last = Math.min(last, depth[i - back + way]! + 4);
-    }
+  let last = edges & OPENS_ROW ? FAR : 0;
+  let before = edges & OPENS_ROW ? FAR : depth[from + back - way]!;
+  let over = depth[from + back]!;
+  for (let i = from; i !== to; i += way) {
+    const after = i + way === to && edges & CLOSES_ROW ? FAR : depth[i + back + way]!;
+    last = Math.min(depth[i]!, Math.min(last, over) + 3, Math.min(before, after) + 4);
     depth[i] = last;
+    before = over;
+    over = after;
   }
 }
 
 /** Each pixel's distance from the nearest zero of the mask. The picture's border is not an edge. */
 export function measureDepth(mask: Uint8Array, { width, height }: Size): Uint16Array {
   const [depth, words] = [new Uint16Array(mask.length), wordsOf(mask)];
-  for (let row = 0; row < height; row++) sweepRow(depth, words, row * width, width, 1, row && width);
-  for (let row = 0; row < height; row++)
-    sweepRow(depth, words, (height - row) * width - 1, width, -1, row && -width);
+  const runs: number[] = [];
+  for (let rowStart = 0; rowStart < mask.length; rowStart += width) {
+    const rowEnd = rowStart + width;
+    for (let start = rowStart, end = start; start < rowEnd; start = end) {
+      end = endOfRun(mask, words, start, rowEnd);
+      if (!mask[start]) continue;
+      runs.push(start, end);
+      depth.fill(FAR, start, end);
+      const edges = (start === rowStart ? OPENS_ROW : 0) | (end === rowEnd ? CLOSES_ROW : 0);
+      sweepRun(depth, start, end, 1, rowStart > 0 ? -width : 0, edges);
+    }
+  }
+  for (let n = runs.length - 2; n >= 0; n -= 2) {
+    const [start, end] = [runs[n]!, runs[n + 1]!];
+    const edges = (end % width === 0 ? OPENS_ROW : 0) | (start % width === 0 ? CLOSES_ROW : 0);
+    sweepRun(depth, end - 1, start - 1, -1, start < width * (height - 1) ? width : 0, edges);
+  }
   return depth;
 }
 

@@ -7,6 +7,8 @@ export interface DrawingFacts {
   /** How many pixels the coarsest placed picture would have across the whole page. Null without one. */
   detailPx: number | null;
   missingFonts: string[];
+  /** Pictures named by a path or address, which are never opened and so are left out. */
+  hasLinkedPictures: boolean;
 }
 
 /** An open SVG, or page of a PDF. */

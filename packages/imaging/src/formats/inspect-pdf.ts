@@ -62,6 +62,7 @@ export function inspectPdf(pdfium: Pdfium, page: number): DrawingFacts {
   return {
     detailPx: Number.isFinite(detailPx) ? Math.round(detailPx) : null,
     missingFonts: [...missingFonts],
+    hasLinkedPictures: false,
   };
 }
 

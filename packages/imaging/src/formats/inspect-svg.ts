@@ -5,6 +5,7 @@ import { type DrawingFacts, MIN_PLACED_PX, MIN_PLACED_SHARE } from './drawing';
 
 const MAX_FONTS = 12;
 const GENERIC_FONT = /^(serif|sans|sans-serif|monospace|cursive|fantasy|system-ui|inherit|)$/i;
+const SELF_CONTAINED = /^(data:|#|$)/i;
 /** What these hold is placed by reference, at a scale that is not known here. */
 const NOT_IN_PLACE = ['defs', 'pattern', 'symbol', 'mask', 'clipPath', 'filter'];
 
@@ -87,11 +88,22 @@ async function placedDensities(elements: Element[], scale: number, canvas: Size)
   return densities;
 }
 
+const linksToPicture = (elements: Element[]): boolean =>
+  elements.some((element) => {
+    const [tag = ''] = Object.keys(element);
+    const children = element[tag];
+    return tag === 'image' || tag === 'feImage'
+      ? !SELF_CONTAINED.test(element[':@']?.href?.trim() ?? '')
+      : Array.isArray(children) && linksToPicture(children);
+  });
+
 /** `canvas` is the drawing's size in its own user units. */
 export async function inspectSvg(markup: string, canvas: Size): Promise<DrawingFacts> {
-  const densities = markup.includes('<image') ? await placedDensities(parser.parse(markup), 1, canvas) : [];
+  const elements: Element[] = /[<:](image|feImage)\s/.test(markup) ? parser.parse(markup) : [];
+  const densities = await placedDensities(elements, 1, canvas);
   return {
     detailPx: densities.length > 0 ? Math.round(Math.min(...densities) * canvas.width) : null,
     missingFonts: await findMissingFonts(markup),
+    hasLinkedPictures: linksToPicture(elements),
   };
 }

@@ -1,4 +1,4 @@
-import type { Bounds, Size } from '../raster';
+import type { Bounds } from '../raster';
 
 /** Fainter pixels do not add to a line. */
 const LINE_ALPHA = 24;
@@ -26,22 +26,22 @@ interface Stroke {
 /** Follows short runs of ink from scan to scan. It sees lines within about 50° of square to the scan. */
 function follow(
   alpha: Uint8Array,
-  [length, step]: [number, number],
-  [scanCount, scanStep]: [number, number],
+  [start, end, step]: [number, number, number],
+  [startScan, endScan, scanStep]: [number, number, number],
   width: number,
   report: (from: number, to: number, firstScan: number, endScan: number, thicknessPx: number) => void,
 ): void {
   const minLength = Math.max(MIN_LENGTH_PX, MIN_LENGTH_SHARE * width);
   let previous: Stroke[] = [];
-  for (let scan = 0; scan < scanCount; scan++) {
+  for (let scan = startScan; scan < endScan; scan++) {
     const current: Stroke[] = [];
     const origin = scan * scanStep;
     let next = 0;
-    for (let to = 0; to < length; to++) {
+    for (let to = start; to < end; to++) {
       if (alpha[origin + to * step]! < LINE_ALPHA) continue;
       const from = to;
       let sum = 0;
-      for (; to < length && alpha[origin + to * step]! >= LINE_ALPHA; to++) sum += alpha[origin + to * step]!;
+      for (; to < end && alpha[origin + to * step]! >= LINE_ALPHA; to++) sum += alpha[origin + to * step]!;
       if (to - from > MAX_THICKNESS_SHARE * width) continue;
       // Counting partial pixels measures a smoothed line to a fraction of a pixel. A wide faint one is not thin.
       const cover = Math.max(sum / 255, to - from - 2);
@@ -67,8 +67,8 @@ function follow(
       if (run < Math.max(minLength, MIN_ASPECT * thicknessPx)) current.push(stroke);
       else if (Math.abs(drift) <= 1.2 * scans)
         report(
-          Math.max(0, from - Math.max(0, drift)),
-          Math.min(length, to - Math.min(0, drift)),
+          Math.max(start, from - Math.max(0, drift)),
+          Math.min(end, to - Math.min(0, drift)),
           scan + 1 - scans,
           scan + 1,
           thicknessPx,
@@ -79,11 +79,19 @@ function follow(
 }
 
 /** Reports stretches of ink that have clear film on both sides. */
-export function findLines(alpha: Uint8Array, { width, height }: Size, report: (line: Line) => void): void {
-  follow(alpha, [width, 1], [height, width], width, (left, right, top, bottom, thicknessPx) =>
-    report({ left, top, right, bottom, thicknessPx }),
+export function findLines(alpha: Uint8Array, width: number, ink: Bounds, report: (line: Line) => void): void {
+  follow(
+    alpha,
+    [ink.left, ink.right, 1],
+    [ink.top, ink.bottom, width],
+    width,
+    (left, right, top, bottom, thicknessPx) => report({ left, top, right, bottom, thicknessPx }),
   );
-  follow(alpha, [height, width], [width, 1], width, (top, bottom, left, right, thicknessPx) =>
-    report({ left, top, right, bottom, thicknessPx }),
+  follow(
+    alpha,
+    [ink.top, ink.bottom, width],
+    [ink.left, ink.right, 1],
+    width,
+    (top, bottom, left, right, thicknessPx) => report({ left, top, right, bottom, thicknessPx }),
   );
 }

@@ -76,7 +76,7 @@ export function surveyPicture(picture: Raster, small: Raster): Survey {
   const lines = worstByCell<Line>(
     picture,
     (line) => -line.thicknessPx,
-    (report) => findLines(alpha, picture, report),
+    (report) => ink && findLines(alpha, picture.width, ink, report),
   );
   const specks = worstByCell<Speck>(
     picture,

@@ -1,7 +1,18 @@
 import type { EditOp } from '@printshop/contract';
 import type { PictureVersion } from '@printshop/imaging';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAt, moment, primaryId } from '../columns';
 
 /**
@@ -32,6 +43,7 @@ export const artworks = pgTable(
     vector: jsonb().$type<PictureVersion['vector']>(),
     survey: jsonb().$type<PictureVersion['survey']>().notNull(),
     missingFonts: text().array().notNull().default([]),
+    hasLinkedPictures: boolean().notNull().default(false),
     originalKey: text().notNull(),
     currentKey: text().notNull(),
     /** The original or the current file, whichever prints best. */

@@ -37,9 +37,13 @@ export async function createVersion(
   await countAttempt(shop, EDITS, userId);
   await checkStorage(shop, userId);
   return withScratch(shop, async (folder) => {
-    const { widthPx, heightPx, detailPx, dpi } = parent;
+    const { widthPx, heightPx, detailPx, dpi, survey } = parent;
     const source = await sourceOf(shop, parent, folder);
-    const edited = await shop.pool.run('editPicture', [source, { widthPx, heightPx }, editOps, folder]);
+    // A picture with neither a plain background nor clear film may be a photograph.
+    const usesModel = !survey.background && !survey.ink && editOps.some(({ op }) => op === 'bgRemove');
+    const edited = await shop.pool.run('editPicture', [source, { widthPx, heightPx }, editOps, folder], {
+      usesModel,
+    });
     const keptDetailPx = detailPx && Math.max(1, Math.round(detailPx * edited.keptWidth));
     // A draft is not kept, so what is made from one descends from the draft's own parent.
     const followsDraft = parent.standing === 'draft';

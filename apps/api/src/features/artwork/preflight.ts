@@ -19,7 +19,10 @@ const MAX_EMPTY_SHARE = 0.1;
 const MAX_THICKEN_IN = 0.25;
 
 interface Job {
-  artwork: Pick<ArtworkRow, 'widthPx' | 'heightPx' | 'detailPx' | 'survey' | 'missingFonts'>;
+  artwork: Pick<
+    ArtworkRow,
+    'widthPx' | 'heightPx' | 'detailPx' | 'survey' | 'missingFonts' | 'hasLinkedPictures'
+  >;
   widthIn: number;
   minLineIn: number;
 }
@@ -104,6 +107,16 @@ const fonts: Check = ({ artwork: { missingFonts } }) =>
     fix: null,
   };
 
+const linkedPictures: Check = ({ artwork: { hasLinkedPictures } }) =>
+  hasLinkedPictures && {
+    code: 'linked_pictures',
+    title: 'A picture is missing',
+    message:
+      'The file links to a picture that it does not include, so that part will not print. Export it with images embedded and upload it again.',
+    regions: [WHOLE],
+    fix: null,
+  };
+
 const margins: Check = ({ artwork, widthIn }) => {
   const { ink } = artwork.survey;
   if (!ink || 1 - ink.width * ink.height <= MAX_EMPTY_SHARE) return false;
@@ -126,7 +139,7 @@ export const preflight = (
   widthIn: number,
   { minLineIn }: Pick<Finish, 'minLineIn'>,
 ): Finding[] =>
-  [background, resolution, fonts, softness, thinLines, specks, margins].flatMap(
+  [linkedPictures, background, resolution, fonts, softness, thinLines, specks, margins].flatMap(
     (check) => check({ artwork, widthIn, minLineIn }) || [],
   );
 

@@ -20,7 +20,10 @@ type StoredFiles = Identity &
     | 'survey'
     | 'vector'
   >;
-type OriginalFacts = Pick<ArtworkRow, 'format' | 'dpi' | 'detailPx' | 'pageCount' | 'missingFonts'>;
+type OriginalFacts = Pick<
+  ArtworkRow,
+  'format' | 'dpi' | 'detailPx' | 'pageCount' | 'missingFonts' | 'hasLinkedPictures'
+>;
 
 /** One printable line of at most 60 characters. */
 export const tidyName = (name: string): string =>
@@ -73,10 +76,12 @@ export const factsOf = ({
   detailPx,
   pageCount,
   missingFonts,
+  hasLinkedPictures,
 }: UploadedPicture): OriginalFacts => ({
   format,
   dpi,
   detailPx: detailPx && Math.min(detailPx, 1e9),
   pageCount,
   missingFonts: missingFonts.slice(0, MAX_FONTS_NAMED).map(tidyName),
+  hasLinkedPictures,
 });
