@@ -5,6 +5,10 @@ import { colorAt, colorGap, luma, type Raster, spread } from './raster';
 
 const EDGE = 70;
 const FLAT = 3;
+const CLEAN_TOLERANCE = 25;
+/** In reaches: ink with bare backdrop this near on both sides is a stroke, as of a letter. */
+const STROKE = 4;
+const MAX_PHOTO_STROKE_SHARE = 0.15;
 
 /**
  * Drawn art is a few flat tones between sharp edges, while nearly every part of a photograph's subject
@@ -12,23 +16,27 @@ const FLAT = 3;
  */
 function looksPhotographed(image: Raster, backdrop: Backdrop): boolean {
   const reach = Math.max(2, Math.round(Math.max(image.width, image.height) / 250));
-  if (Math.min(image.width, image.height) <= 4 * reach) return false;
+  if (Math.min(image.width, image.height) <= 2 * STROKE * reach) return false;
   const tones = new Uint16Array(64);
-  let [subject, inner, shaded] = [0, 0, 0];
-  for (const y of spread(image.height - 4 * reach, 90)) {
-    for (const x of spread(image.width - 4 * reach, 90)) {
+  let [subject, inner, shaded, strokes] = [0, 0, 0, 0];
+  for (const y of spread(image.height - 2 * STROKE * reach, 90)) {
+    for (const x of spread(image.width - 2 * STROKE * reach, 90)) {
       const at = (across: number, down: number) =>
-        colorAt(image, x + (2 + across) * reach, y + (2 + down) * reach);
+        colorAt(image, x + (STROKE + across) * reach, y + (STROKE + down) * reach);
       const around = (far: number) => [at(far, 0), at(-far, 0), at(0, far), at(0, -far)];
       const color = at(0, 0);
       if (colorGap(color, backdrop.color) < EDGE) continue;
       subject++;
+      const isBare = (across: number, down: number) => colorGap(at(across, down), backdrop.color) < EDGE;
+      if ((isBare(STROKE, 0) && isBare(-STROKE, 0)) || (isBare(0, STROKE) && isBare(0, -STROKE))) strokes++;
       if (around(2).some((other) => colorGap(color, other) >= EDGE)) continue;
       inner++;
       tones[luma(...color) >> 2]!++;
       if (around(1).some((other) => Math.abs(luma(...color) - luma(...other)) > FLAT)) shaded++;
     }
   }
+  // Lettering on a clean backdrop marks a design, however finely its picture is shaded.
+  if (backdrop.grain.tolerance < CLEAN_TOLERANCE && strokes > MAX_PHOTO_STROKE_SHARE * subject) return false;
   const inMainTones = tones
     .sort()
     .slice(-6)

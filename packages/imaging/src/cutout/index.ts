@@ -7,7 +7,13 @@ import { findBackdrop } from './find-backdrop';
 import { findContentBox } from './find-content-box';
 import { keepInnerWhites } from './keep-inner-whites';
 import { crop, type Raster, uncrop } from './raster';
-import { closeSeams, recoverFlatInk, recoverHiddenSquares, recoverPaleInk } from './recover-pale-ink';
+import {
+  closeSeams,
+  recoverFlatInk,
+  recoverHiddenSquares,
+  recoverPaleInk,
+  recoverUncheckered,
+} from './recover-pale-ink';
 import { compareWithPlate, separateInk } from './separate-ink';
 
 export type { Mark, Raster };
@@ -31,7 +37,10 @@ function cutOutArtwork(image: Raster, backdrop: Backdrop): Raster {
   recoverPaleInk(scene, ink);
   closeSeams(scene, ink);
   if (backdrop.kind === 'texture') recoverFlatInk(scene, ink);
-  if (backdrop.squares) recoverHiddenSquares(scene, ink, backdrop.squares);
+  if (backdrop.squares) {
+    recoverUncheckered(scene, ink, backdrop, backdrop.squares.gap);
+    recoverHiddenSquares(scene, ink, backdrop.squares);
+  }
   keepInnerWhites(scene, backdrop, ink);
   return cutEdges(scene, ink);
 }

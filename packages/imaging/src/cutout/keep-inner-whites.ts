@@ -94,7 +94,8 @@ function chooseKept(shape: Shape, pieces: Region[], backdrop: Backdrop): Hole[] 
   }
 
   const isPaleInk = (hole: Hole) =>
-    hole.faintWallShare > 0.3 || hole.tint > backdrop.grain.tolerance * 0.7 + 40 / hole.radiusPx;
+    (hole.faintWallShare > 0.3 && (backdrop.kind !== 'solid' || couldBeInk(hole, backdrop))) ||
+    hole.tint > backdrop.grain.tolerance * 0.7 + 40 / hole.radiusPx;
 
   const open = holes.filter(
     (hole) => !isPaleInk(hole) && isBetweenSpokes(hole, shape) && !isOutlined(hole, shape),

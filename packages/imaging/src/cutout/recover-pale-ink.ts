@@ -1,11 +1,12 @@
 import type { Backdrop } from './backdrop';
-import { colorGap, colorOf, dot, type Rgb } from './raster';
-import { findShore, flood, forNeighbors } from './regions';
+import { colorGap, colorOf, dot, luma, type Rgb } from './raster';
+import { fillRegions, findRegions, findShore, flood, forNeighbors } from './regions';
 import type { Scene } from './separate-ink';
 
 /** Ink of less contrast than this can be lost among the ripples around a stronger ink. */
 const PALE = 40;
 const MAX_SEAM_PX = 4;
+const MIN_MISPLACED_PX = 6;
 const PATCH_PX = 4;
 const RIPPLE_REACH_PX = 24;
 
@@ -129,6 +130,27 @@ export function closeSeams(scene: Scene, ink: Uint8Array): void {
     }
   }
   for (const pixel of seams) ink[pixel] = 1;
+}
+
+/** An enclosed area is ink if it keeps one of a checkerboard's colors where the squares turn to the other. */
+export function recoverUncheckered(scene: Scene, ink: Uint8Array, { color }: Backdrop, gap: number): void {
+  const { data, plate } = scene;
+  const regions = findRegions(ink, scene);
+  const lumaRange = gap / Math.sqrt(3);
+  const middle = luma(...color) - lumaRange / 2;
+  // For each region: its pixels on dark squares, how many of those are light, and the same for light squares.
+  const counts = new Uint32Array(regions.list.length * 4);
+  regions.forEachRun((label, start, end) => {
+    if (ink[start] || regions.list[label]!.parent < 0) return;
+    for (let i = start; i < end; i++) {
+      const expected = luma(...colorOf(plate, i)) - middle;
+      const at = label * 4 + (expected > 0 ? 2 : 0);
+      counts[at]!++;
+      if (expected * (luma(...colorOf(data, i)) - middle) < 0) counts[at + 1]!++;
+    }
+  });
+  const isMisplaced = (at: number) => counts[at + 1]! > Math.max(MIN_MISPLACED_PX, 0.5 * counts[at]!);
+  fillRegions(ink, regions, 1, (label) => isMisplaced(label * 4) || isMisplaced(label * 4 + 2));
 }
 
 /**

@@ -54,6 +54,7 @@ export function unlistedRow(userId: string, { name, widthPx, heightPx, isVector 
     vector: isVector ? { format: 'svg', page: 1, region: WHOLE } : null,
     survey: { background: null, ink: WHOLE, soft: null, lines: [], specks: [] },
     missingFonts: [],
+    hasLinkedPictures: false,
     originalKey,
     currentKey: pngKey,
     printKey: originalKey,
