@@ -68,14 +68,16 @@ function withArtwork(line: SaleLine, ordered: PrintPlan, replaces: string, artwo
   const swap = <Piece extends PlannedPiece>(piece: Piece, index = 0): Piece =>
     piece.artworkId === replaces ? { ...piece, ...fitInside(artwork, paidSizes[index] ?? piece) } : piece;
   const artworkIds = [...new Set(line.artworkIds.map((id) => (id === replaces ? artwork.id : id)))];
+  const acceptedWarnings = line.acceptedWarnings?.filter(({ artworkId }) => artworkId !== replaces);
   if (plan.layout === 'placed')
-    return { ...line, artworkIds, print: { ...plan, pieces: plan.pieces.map(swap) } };
+    return { ...line, artworkIds, acceptedWarnings, print: { ...plan, pieces: plan.pieces.map(swap) } };
 
   const old = plan.layout === 'whole' ? plan : plan.piece;
   const piece = swap(old);
   return {
     ...line,
     artworkIds,
+    acceptedWarnings,
     print: plan.layout === 'whole' ? { ...plan, ...piece } : { ...plan, piece },
     thumb: artwork.thumbKey,
     shown: {

@@ -15,6 +15,7 @@ import { refundOrderItems } from './refund-order-items';
 import { listHeldItems, replaceHeldArtwork } from './replace-artwork';
 import { reprintItems } from './reprint-items';
 import { searchOrders } from './search-orders';
+import { tidyOrderTables, tidyOrderTablesJob } from './tidy-order-tables';
 import { transitionItems, undoMove } from './transition-items';
 
 const asList = <Item>(items: Item[]) => ({ items, total: items.length });
@@ -65,4 +66,5 @@ export const workers = [
   work(printFileJob, makePrintFile),
   work(printRunJob, makeRun),
   work(purgeProductionJob, purgeProduction),
+  work(tidyOrderTablesJob, tidyOrderTables),
 ];

@@ -45,7 +45,8 @@ async function findNumbers(db: Db, q: string | undefined): Promise<number[]> {
     newest(hasNumber(q)),
     newest(inArray(orders.id, parcels)),
     newest(hasWords(orderWords(orders), q)),
-    newest(inArray(orders.userId, customers)),
+    // As an array, the customers come from their index. A join would walk the orders, splitting each name into words.
+    newest(sql`${orders.userId} = any(array(${customers}))`),
   ]);
   const numbers = new Set(found.flat().map((row) => row.number));
   return [...numbers].sort((a, b) => b - a).slice(0, MAX_SEARCH_RESULTS);
