@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describeColor } from '@printshop/core/blanks';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -109,6 +110,16 @@ describe('search', () => {
     expect(new Set(pages.flatMap(({ items }) => items.map(({ id }) => id))).size).toBe(
       (await search({ size: '2XL' })).total,
     );
+  });
+
+  test('products asked for at once each get their own answer', async () => {
+    const { items } = await search({});
+    const read = (id) => shop.guest().call('getProduct', { id });
+    const [missing, ...found] = await Promise.allSettled(
+      [randomUUID(), ...items.map(({ id }) => id)].map(read),
+    );
+    expect(missing.status).toBe('rejected');
+    expect(found.map(({ value }) => value.id)).toEqual(items.map(({ id }) => id));
   });
 
   test('bad input is refused, and a thumbnail is a picture that may be cached', async () => {

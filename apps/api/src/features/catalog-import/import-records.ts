@@ -3,7 +3,7 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { found } from '../../api-error';
 import type { Db } from '../../db/database';
 import { catalogImports } from '../../db/schema/catalog-imports';
-import { applyCommittedSteps, discardChange } from '../catalog';
+import { applyCommittedSteps, changeBehindSearch, discardChange } from '../catalog';
 import { emptyReport } from './plan-import';
 
 const { id, status, stage, heardAt, startedAt } = catalogImports;
@@ -34,7 +34,7 @@ export async function failImport(
 }
 
 export async function finishSaving(db: Db, importId: string, onStep?: () => void): Promise<void> {
-  await applyCommittedSteps(db, onStep);
+  await changeBehindSearch(db, () => applyCommittedSteps(db, onStep));
   await db
     .update(catalogImports)
     .set({ status: 'done', progress: 1 })

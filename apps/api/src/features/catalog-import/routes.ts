@@ -2,7 +2,6 @@ import { rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { CatalogImport } from '@printshop/contract';
 import { type Handler, handle } from '../../http/handle';
-import { currentIndex } from '../catalog';
 import { withScratch } from '../files';
 import { listImports, readImport, settleAbandoned } from './import-records';
 import { beginImport, runImport } from './run-import';
@@ -23,9 +22,9 @@ export const handlers: Handler[] = [
           const request = { ...input, files };
           const begun = await beginImport(shop.db, request);
           answer(begun);
-          await runImport(shop, begun.id, request)
-            .then(() => currentIndex(shop.db))
-            .catch((err) => shop.log.error({ err, importId: begun.id }, 'An import did not end cleanly'));
+          await runImport(shop, begun.id, request).catch((err) =>
+            shop.log.error({ err, importId: begun.id }, 'An import did not end cleanly'),
+          );
         }).catch(refuse);
       }),
   ),

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { CatalogImport, ImportOptions, ImportStage } from '@printshop/contract';
+import type { CatalogImport, ImportOptions, ImportReport, ImportStage } from '@printshop/contract';
 import { TableError } from '@printshop/tables';
 import { and, eq, sql } from 'drizzle-orm';
 import { type Db, only } from '../../db/database';
@@ -41,12 +41,15 @@ async function waitForTurn(db: Db, id: string): Promise<void> {
   }
 }
 
-async function load(db: Db, id: string, request: ImportRequest, state: ImportProgress): Promise<void> {
-  const enter = (stage: ImportStage): ((share: number) => void) => {
-    Object.assign(state, { stage, progress: 0 });
-    return (share) => void (state.progress = Math.min(1, share));
-  };
-  await waitForTurn(db, id);
+type EnterStage = (stage: ImportStage) => (share: number) => void;
+
+/** A function of its own, so that the files' rows are let go before saving begins. */
+async function stageChanges(
+  db: Db,
+  id: string,
+  request: ImportRequest,
+  enter: EnterStage,
+): Promise<{ report: ImportReport; stepCount: number }> {
   const listing = await readListing(request.files, request.markupPercent, enter('reading'));
   const plan = new ImportPlan(db, listing, request.discontinueMissing);
   let stepCount = 0;
@@ -55,7 +58,16 @@ async function load(db: Db, id: string, request: ImportRequest, state: ImportPro
     await stageStep(db, id, step);
     stepCount += 1;
   }
-  const { report } = plan;
+  return { report: plan.report, stepCount };
+}
+
+async function load(db: Db, id: string, request: ImportRequest, state: ImportProgress): Promise<void> {
+  const enter: EnterStage = (stage) => {
+    Object.assign(state, { stage, progress: 0 });
+    return (share) => void (state.progress = Math.min(1, share));
+  };
+  await waitForTurn(db, id);
+  const { report, stepCount } = await stageChanges(db, id, request, enter);
   if (report.variants === 0)
     return failImport(db, id, 'No row could be imported, so nothing was changed.', report);
 

@@ -2,7 +2,7 @@ export { describeProduct, pictureOf, swatchOf } from './describe-product';
 export { type ListedProduct, type ListedVariant, productIdOf, toRows } from './listed-product';
 export { readVariants, type SoldVariant } from './read-variants';
 export { valuesOf } from './relist';
-export { currentIndex } from './search/current-index';
+export { changeBehindSearch, currentIndex } from './search/current-index';
 export {
   applyCommittedSteps,
   type CatalogStep,

@@ -3,8 +3,10 @@ import { compareSizes } from '@printshop/core/blanks';
 import { and, eq, sql } from 'drizzle-orm';
 import { found } from '../../api-error';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { products } from '../../db/schema/catalog';
 import { describeProduct, pictureOf, swatchesOf } from './describe-product';
+import { shareRuns } from './share-runs';
 
 type PackedVariant = [
   sku: string,
@@ -15,19 +17,19 @@ type PackedVariant = [
   atSupplier: boolean,
 ];
 
-function prepare(db: Db) {
+const readProducts = prepared((db) => {
   const { id, kind, brand, styleNumber, style, name, description, colors, images } = products;
   const packed = sql<PackedVariant[] | null>`(
     select json_agg(json_build_array(sku, color, size, price_cents, stock - least(stock, held), at_supplier))
     from variants where product_id = "products"."id" and not discontinued)`;
+  const isAsked = sql`${id} = any(string_to_array(${sql.placeholder('ids')}, ',')::uuid[])`;
   return db
     .select({ id, kind, brand, styleNumber, style, name, description, colors, images, packed })
     .from(products)
-    .where(and(eq(id, sql.placeholder('id')), eq(products.hidden, false)))
-    .prepare('read_product');
-}
+    .where(and(isAsked, eq(products.hidden, false)));
+});
 
-const statements = new WeakMap<Db, ReturnType<typeof prepare>>();
+const readers = new WeakMap<Db, (id: string) => ReturnType<typeof readProducts>>();
 
 /** By color as the swatches run, then by size. */
 export function sortVariants<Variant extends CatalogVariant>(
@@ -42,11 +44,14 @@ export function sortVariants<Variant extends CatalogVariant>(
   return variants.sort((a, b) => place(a) - place(b));
 }
 
-/** Always from the database, so that stock is as of now. */
+/** Always from the database, so that stock is as of now. Those who ask at once share a query. */
 export async function readProduct(db: Db, id: string): Promise<CatalogProduct> {
-  const statement = statements.get(db) ?? prepare(db);
-  statements.set(db, statement);
-  const product = found((await statement.execute({ id }))[0], 'product');
+  const read = readers.get(db) ?? shareRuns((ids: string[]) => readProducts(db, { ids: ids.join() }));
+  readers.set(db, read);
+  const product = found(
+    (await read(id)).find((row) => row.id === id.toLowerCase()),
+    'product',
+  );
   const variants = (product.packed ?? []).map(([sku, color, size, priceCents, stock, atSupplier]) => ({
     sku,
     color,

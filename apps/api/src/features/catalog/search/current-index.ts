@@ -1,68 +1,90 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../../db/database';
+import { prepared } from '../../../db/prepared';
 import { catalogState, products } from '../../../db/schema/catalog';
+import { shareRuns } from '../share-runs';
 import { applyCommittedSteps } from '../staged-change';
 import { buildSearchIndex, type Entry, Numbering, perFacet, type SearchIndex, toEntry } from './search-index';
 
 const PRODUCTS_PER_READ = 400;
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-/** Returns a function that brings an index up to the database's version, reading only the products that changed. */
-function followCatalog(db: Db): () => Promise<SearchIndex> {
-  const entries = new Map<string, Entry>();
-  const numberings = perFacet(() => new Numbering());
-  const readVersion = db
-    .select({ version: catalogState.version })
-    .from(catalogState)
-    .prepare('read_catalog_version');
-  let known: { version: number; index: SearchIndex } | undefined;
+const readVersion = prepared((db) => db.select({ version: catalogState.version }).from(catalogState));
 
-  const readAfter = (revision: number, id: string) =>
-    db
+/** Keeps one process's index up to the database's version, reading only the products that changed. */
+class Follower {
+  /** While there is any, searches are answered from the index as it was. */
+  longChanges = 0;
+  private known?: { version: number; index: SearchIndex };
+  private readonly entries = new Map<string, Entry>();
+  private readonly numberings = perFacet(() => new Numbering());
+  readonly catchUp = shareRuns(() => this.readChanges());
+
+  constructor(private readonly db: Db) {}
+
+  async current(): Promise<SearchIndex> {
+    const old = this.known?.index;
+    return this.longChanges > 0 && old?.entries.length ? old : this.catchUp();
+  }
+
+  private readAfter(revision: number, id: string): Promise<(typeof products.$inferSelect)[]> {
+    return this.db
       .select()
       .from(products)
       .where(sql`(${products.revision}, ${products.id}) > (${revision}, ${id})`)
       .orderBy(products.revision, products.id)
       .limit(PRODUCTS_PER_READ);
+  }
 
-  return async () => {
+  private async readChanges(): Promise<SearchIndex> {
     // Finishes an import that a stopped process left half applied, so that it is never seen that way.
-    if (!known) await applyCommittedSteps(db);
-    const version = (await readVersion.execute())[0]?.version ?? 0;
-    if (known?.version === version) return known.index;
-    let reading = readAfter(known?.version ?? -1, LAST_ID).execute();
-    for (let rows = await reading; rows.length > 0; rows = await reading) {
-      const last = rows.at(-1) as (typeof rows)[number];
-      reading = readAfter(last.revision, last.id).execute();
-      for (const row of rows)
-        if (row.hidden || row.offers === null) entries.delete(row.id);
-        else entries.set(row.id, toEntry(row, numberings));
+    if (!this.known) await applyCommittedSteps(this.db);
+    const version = (await readVersion(this.db))[0]?.version ?? 0;
+    if (this.known?.version === version) return this.known.index;
+    let rows = await this.readAfter(this.known?.version ?? -1, LAST_ID);
+    const isLong = rows.length === PRODUCTS_PER_READ;
+    if (isLong) this.longChanges += 1;
+    try {
+      for (let last = rows.at(-1); last; last = rows.at(-1))
+        [rows] = await Promise.all([this.readAfter(last.revision, last.id), this.takeIn(rows)]);
+      this.known = { version, index: await buildSearchIndex(this.entries.values(), this.numberings) };
+      return this.known.index;
+    } finally {
+      if (isLong) this.longChanges -= 1;
     }
-    known = { version, index: buildSearchIndex(entries.values(), numberings) };
-    return known.index;
-  };
+  }
+
+  private async takeIn(rows: (typeof products.$inferSelect)[]): Promise<void> {
+    // Lets the next read set off first.
+    await nextTurn();
+    for (const row of rows)
+      if (row.hidden || row.offers === null) this.entries.delete(row.id);
+      else this.entries.set(row.id, toEntry(row, this.numberings));
+  }
 }
 
-/** Callers share a run, but only one that starts after they ask, so none gets an answer older than its question. */
-function shared<Value>(run: () => Promise<Value>): () => Promise<Value> {
-  let running: Promise<unknown> = Promise.resolve();
-  let next: Promise<Value> | undefined;
-  return () => {
-    if (next) return next;
-    next = running.then(() => {
-      next = undefined;
-      return run();
-    });
-    running = next.catch(() => undefined);
-    return next;
-  };
-}
+const followers = new WeakMap<Db, Follower>();
 
-const followers = new WeakMap<Db, () => Promise<SearchIndex>>();
-
-/** This process's search index, holding every change that any process had made by the time of the call. */
+/**
+ * This process's search index, holding every change that any process had made by the time of the call.
+ * Only while a long change is being saved or taken in is it the one from before that change.
+ */
 export function currentIndex(db: Db): Promise<SearchIndex> {
-  const follow = followers.get(db) ?? shared(followCatalog(db));
-  followers.set(db, follow);
-  return follow();
+  const follower = followers.get(db) ?? new Follower(db);
+  followers.set(db, follower);
+  return follower.current();
+}
+
+/** Search answers from the old index until `change` has ended and the new one is ready, and only then does this end. */
+export async function changeBehindSearch(db: Db, change: () => Promise<void>): Promise<void> {
+  const follower = followers.get(db);
+  if (!follower) return change();
+  follower.longChanges += 1;
+  try {
+    await change();
+    await follower.catchUp();
+  } finally {
+    follower.longChanges -= 1;
+  }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { FACETS, type FacetName, type ProductResults, type Reply, type Swatch } from '@printshop/contract';
 import { COLOR_FAMILIES, compareSizes } from '@printshop/core/blanks';
 import type { products } from '../../../db/schema/catalog';
@@ -37,8 +38,12 @@ export interface Entry {
   brand: number;
   style: number;
   swatches: Swatch[];
-  /** For each swatch in turn: its color, its family, its count of variants, then each one's size and price. */
-  offers: Int32Array;
+  /**
+   * Colors that come in the same sizes at the same prices form a run, which a search tests once.
+   * For each run: its counts of sizes and of colors, each size and its price, then each color, its family and its swatch.
+   */
+  runs: number[];
+  variantCount: number;
   priceFromCents: number;
   sortName: string;
   words: string[];
@@ -64,25 +69,30 @@ function weighWords(row: IndexedRow, swatches: Swatch[]): Pick<Entry, 'words' | 
 export function toEntry(row: IndexedRow, numberings: Numberings): Entry {
   const byColor = new Map<string, number[]>();
   let priceFromCents = Number.POSITIVE_INFINITY;
-  for (const offer of row.offers?.split('\n') ?? []) {
+  const offers = row.offers?.split('\n') ?? [];
+  for (const offer of offers) {
     const [color = '', size = '', price] = offer.split('\t');
     if (!byColor.has(color)) byColor.set(color, []);
     byColor.get(color)?.push(numberings.size.find(size) ?? numberings.size.add(size), Number(price));
     priceFromCents = Math.min(priceFromCents, Number(price));
   }
   const swatches = swatchesOf(row, new Set(byColor.keys()));
-  const offers: number[] = [];
-  for (const { name, family } of swatches) {
-    const pairs = byColor.get(name) ?? [];
-    offers.push(numberings.color.add(name), numberings.colorFamily.add(family), pairs.length / 2);
-    for (const value of pairs) offers.push(value);
-  }
+  const runs = new Map<string, { sizes: number[]; colors: number[] }>();
+  swatches.forEach(({ name, family }, swatch) => {
+    const sizes = byColor.get(name) ?? [];
+    const key = sizes.join();
+    if (!runs.has(key)) runs.set(key, { sizes, colors: [] });
+    runs.get(key)?.colors.push(numberings.color.add(name), numberings.colorFamily.add(family), swatch);
+  });
   return {
     basics: describeProduct(row),
     brand: numberings.brand.add(row.brand),
     style: numberings.style.add(row.style),
     swatches,
-    offers: Int32Array.from(offers),
+    runs: [...runs.values()].flatMap(({ sizes, colors }) =>
+      [sizes.length / 2, colors.length / 3].concat(sizes, colors),
+    ),
+    variantCount: offers.length,
     priceFromCents,
     sortName: `${row.name.toLowerCase()}\t${row.id}`,
     ...weighWords(row, swatches),
@@ -93,6 +103,10 @@ export function toEntry(row: IndexedRow, numberings: Numberings): Entry {
 export interface SearchIndex {
   /** Those with the most variants first, which is how a supplier's staples stand out. */
   entries: Entry[];
+  /** Each entry's kind, brand, style and runs, side by side, since a search reads thousands of them. */
+  packed: Int32Array;
+  /** Where each entry begins in `packed`, and where the last one ends. */
+  starts: Int32Array;
   /** Each entry's place in the order of names. */
   nameRanks: Int32Array;
   text: TextIndex;
@@ -113,11 +127,12 @@ const COMPARE: Record<FacetName, (a: string, b: string) => number> = {
   colorFamily: (a, b) => familyRank(a) - familyRank(b),
   size: compareSizes,
 };
+export const KINDS = ['apparel', 'hardGood'] as const;
 const MAIN_STYLES = 12;
 const KEPT_RESULTS = 500;
 
 function summarize(entries: Entry[]): SearchIndex['summary'] {
-  return (['apparel', 'hardGood'] as const).flatMap((kind) => {
+  return KINDS.flatMap((kind) => {
     const ofKind = entries.filter(({ basics }) => basics.kind === kind);
     const styles = new Map<number, SearchIndex['summary'][number]['styles'][number]>();
     for (const { style, basics } of ofKind) {
@@ -133,16 +148,34 @@ function summarize(entries: Entry[]): SearchIndex['summary'] {
   });
 }
 
-export function buildSearchIndex(unsorted: Iterable<Entry>, numberings: Numberings): SearchIndex {
+function pack(entries: Entry[]): Pick<SearchIndex, 'packed' | 'starts'> {
+  const packed = new Int32Array(entries.reduce((length, { runs }) => length + 3 + runs.length, 0));
+  const starts = new Int32Array(entries.length + 1);
+  entries.forEach(({ basics, brand, style, runs }, position) => {
+    const start = starts[position] as number;
+    packed.set([KINDS.indexOf(basics.kind), brand, style], start);
+    packed.set(runs, start + 3);
+    starts[position + 1] = start + 3 + runs.length;
+  });
+  return { packed, starts };
+}
+
+/** Works in slices, so that other requests are answered meanwhile. */
+export async function buildSearchIndex(
+  unsorted: Iterable<Entry>,
+  numberings: Numberings,
+): Promise<SearchIndex> {
   const named = [...unsorted]
     .sort((a, b) => (a.sortName < b.sortName ? -1 : 1))
     .map((entry, rank) => ({ entry, rank }));
-  named.sort((a, b) => b.entry.offers.length - a.entry.offers.length);
+  await nextTurn();
+  named.sort((a, b) => b.entry.variantCount - a.entry.variantCount);
   const entries = named.map(({ entry }) => entry);
   return {
     entries,
     nameRanks: Int32Array.from(named, ({ rank }) => rank),
-    text: buildTextIndex(entries),
+    text: await buildTextIndex(entries),
+    ...pack(entries),
     numberings,
     facetOrders: perFacet((facet) => {
       const { values } = numberings[facet];

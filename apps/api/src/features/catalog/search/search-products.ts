@@ -8,109 +8,124 @@ import {
 } from '@printshop/contract';
 import { tidySize } from '@printshop/core/blanks';
 import { pictureOf } from '../describe-product';
-import { type Entry, perFacet, type SearchIndex } from './search-index';
+import { type Entry, KINDS, perFacet, type SearchIndex } from './search-index';
 import { scoreText } from './text-index';
 import { wordsOf } from './words';
 
 const CARD_COLORS = 5;
-const NONE = 2 ** 31 - 1;
+const NONE = 0x7fff_ffff;
 /** A hit is sorted as one number: its sort key times this, plus its position. */
 const POSITIONS = 2 ** 24;
 
 /** One facet during a search: which values pass, and how many products each would give. */
 class Tally {
   readonly passes: Uint8Array;
-  readonly counts: Int32Array;
-  private readonly lastCounted: Int32Array;
+  /** For each value: its count, then the complement of the last product counted. */
+  readonly marks: Int32Array;
 
   constructor({ numberings }: SearchIndex, facet: FacetName, chosen: string[] = []) {
     const numbering = numberings[facet];
     const wanted = chosen.filter(Boolean);
     this.passes = new Uint8Array(numbering.values.length).fill(wanted.length > 0 ? 0 : 1);
-    this.counts = new Int32Array(numbering.values.length);
-    this.lastCounted = new Int32Array(numbering.values.length).fill(-1);
+    this.marks = new Int32Array(2 * numbering.values.length);
     for (const value of wanted) {
       const number = numbering.find(facet === 'size' ? tidySize(value) : value.trim());
       if (number !== undefined) this.passes[number] = 1;
     }
   }
-
-  /** A product counts once for a value, however many of its variants have it. */
-  count(value: number, product: number): void {
-    if (this.lastCounted[value] === product) return;
-    this.lastCounted[value] = product;
-    (this.counts[value] as number) += 1;
-  }
 }
+
+/** A product counts once for a value, however many of its variants have it. */
+const count = (marks: Int32Array, value: number, product: number): void => {
+  if (marks[2 * value + 1] === ~product) return;
+  marks[2 * value + 1] = ~product;
+  (marks[2 * value] as number) += 1;
+};
 
 /** Walks products' variants, counting each facet under every filter but its own. */
 class Sieve {
   readonly tallies: Record<FacetName, Tally>;
   lowestCents = NONE;
   highestCents = 0;
-  /** The swatches that passed, in the product last sifted with `keepsSwatches`. */
-  passed: Swatch[] = [];
   private readonly minCents: number;
   private readonly maxCents: number;
 
-  constructor(index: SearchIndex, search: ProductSearch) {
+  constructor(
+    readonly index: SearchIndex,
+    search: ProductSearch,
+  ) {
     this.tallies = perFacet((facet) => new Tally(index, facet, search[facet]));
     this.minCents = Math.min(search.minPriceCents ?? 0, NONE);
     this.maxCents = Math.min(search.maxPriceCents ?? NONE, NONE);
   }
 
-  /** Returns the lowest price among the variants that pass, or NONE. Sifting a product again counts it again. */
-  sift(entry: Entry, position: number, keepsSwatches = false): number {
+  /** Returns the lowest price among the variants that pass, or NONE. Adds the swatches that pass to `passed`. */
+  sift(position: number, passed?: number[]): number {
     const { brand, style, color, colorFamily, size } = this.tallies;
-    const isBrand = brand.passes[entry.brand] === 1;
-    const isStyle = style.passes[entry.style] === 1;
+    const { packed, starts } = this.index;
+    const start = starts[position] as number;
+    const brandId = packed[start + 1] as number;
+    const styleId = packed[start + 2] as number;
+    const isBrand = brand.passes[brandId] === 1;
+    const isStyle = style.passes[styleId] === 1;
     if (!isBrand && !isStyle) return NONE;
     const isProduct = isBrand && isStyle;
-    const { offers } = entry;
     const { minCents, maxCents } = this;
-    const sizePasses = size.passes;
+    const { passes: sizePasses, marks: sizeMarks } = size;
+    const { passes: colorPasses, marks: colorMarks } = color;
+    const { passes: familyPasses, marks: familyMarks } = colorFamily;
     let fromCents = NONE;
-    for (let at = 0, swatch = 0; at < offers.length; swatch += 1) {
-      const colorId = offers[at] as number;
-      const familyId = offers[at + 1] as number;
-      const end = at + 3 + 2 * (offers[at + 2] as number);
-      const isColor = color.passes[colorId] === 1;
-      const isFamily = colorFamily.passes[familyId] === 1;
-      const countsVariants = isProduct && isColor && isFamily;
-      let colorFromCents = NONE;
-      for (at += 3; at < end; at += 2) {
-        const sizeId = offers[at] as number;
-        const cents = offers[at + 1] as number;
-        const isPrice = cents >= minCents && cents <= maxCents;
-        if (countsVariants && isPrice) size.count(sizeId, position);
-        if (sizePasses[sizeId] === 0) continue;
-        if (isPrice && cents < colorFromCents) colorFromCents = cents;
-        if (countsVariants) {
-          if (cents < this.lowestCents) this.lowestCents = cents;
-          if (cents > this.highestCents) this.highestCents = cents;
-        } else if (isPrice && !(isColor && isFamily)) break;
+    for (let at = start + 3, end = starts[position + 1] as number; at < end; ) {
+      const sizesAt = at + 2;
+      const colorsAt = sizesAt + 2 * (packed[at] as number);
+      const runEnd = colorsAt + 3 * (packed[at + 1] as number);
+      let runFromCents = NONE;
+      for (at = sizesAt; at < colorsAt; at += 2) {
+        if (sizePasses[packed[at] as number] === 0) continue;
+        const cents = packed[at + 1] as number;
+        if (cents >= minCents && cents <= maxCents && cents < runFromCents) runFromCents = cents;
       }
-      // For a color that is not chosen, one passing variant is enough to count it.
-      at = end;
-      if (colorFromCents === NONE) continue;
-      if (isProduct && isFamily) color.count(colorId, position);
-      if (isProduct && isColor) colorFamily.count(familyId, position);
-      if (!isColor || !isFamily) continue;
-      if (colorFromCents < fromCents) fromCents = colorFromCents;
-      if (keepsSwatches) this.passed.push(entry.swatches[swatch] as Swatch);
+      const countsColors = isProduct && runFromCents !== NONE;
+      let hasColor = false;
+      for (; at < runEnd; at += 3) {
+        const colorId = packed[at] as number;
+        const familyId = packed[at + 1] as number;
+        const isColor = colorPasses[colorId] === 1;
+        const isFamily = familyPasses[familyId] === 1;
+        if (countsColors && isFamily) count(colorMarks, colorId, position);
+        if (!isColor) continue;
+        if (countsColors) count(familyMarks, familyId, position);
+        if (!isFamily) continue;
+        hasColor = true;
+        if (runFromCents !== NONE) passed?.push(packed[at + 2] as number);
+      }
+      if (!hasColor) continue;
+      if (runFromCents < fromCents) fromCents = runFromCents;
+      if (!isProduct) continue;
+      for (let sizeAt = sizesAt; sizeAt < colorsAt; sizeAt += 2) {
+        const sizeId = packed[sizeAt] as number;
+        const cents = packed[sizeAt + 1] as number;
+        if (cents >= minCents && cents <= maxCents) count(sizeMarks, sizeId, position);
+        if (sizePasses[sizeId] === 0) continue;
+        if (cents < this.lowestCents) this.lowestCents = cents;
+        if (cents > this.highestCents) this.highestCents = cents;
+      }
     }
     if (fromCents === NONE) return NONE;
-    if (isStyle) brand.count(entry.brand, position);
-    if (isBrand) style.count(entry.style, position);
+    if (isStyle) count(brand.marks, brandId, position);
+    if (isBrand) count(style.marks, styleId, position);
     return isProduct ? fromCents : NONE;
   }
 }
 
-function toCard(sieve: Sieve, entry: Entry, position: number, colorWords: string[]): ProductCard {
-  sieve.passed = [];
-  const priceFromCents = sieve.sift(entry, position, true);
+/** Sifts the product again, which counts it again, so the facets must have been read by now. */
+function toCard(sieve: Sieve, position: number, colorWords: string[]): ProductCard {
+  const entry = sieve.index.entries[position] as Entry;
+  const places: number[] = [];
+  const priceFromCents = sieve.sift(position, places);
+  const passed = entry.swatches.filter((_, place) => places.includes(place));
   const isNamed = ({ name }: Swatch): boolean => colorWords.some((word) => name.toLowerCase().includes(word));
-  const swatch = sieve.passed.find(isNamed) ?? (sieve.passed[0] as Swatch);
+  const swatch = passed.find(isNamed) ?? (passed[0] as Swatch);
   const { id, kind, brand, styleNumber, style, name, shape } = entry.basics;
   return {
     id,
@@ -128,45 +143,58 @@ function toCard(sieve: Sieve, entry: Entry, position: number, colorWords: string
   };
 }
 
-export function searchProducts(index: SearchIndex, search: ProductSearch): ProductResults {
-  const { entries, nameRanks, numberings, facetOrders } = index;
-  const { kind, q = '', sort, page } = search;
-  const scores = scoreText(index.text, q);
-  const sieve = new Sieve(index, search);
-  const hits: number[] = [];
-  for (let position = 0; position < entries.length; position += 1) {
-    if (scores?.[position] === 0) continue;
-    const entry = entries[position] as Entry;
-    if (kind && entry.basics.kind !== kind) continue;
-    const cents = sieve.sift(entry, position);
-    if (cents === NONE) continue;
-    let key = -(scores?.[position] ?? 0);
-    if (sort === 'name') key = nameRanks[position] as number;
-    else if (sort !== 'best') key = sort === 'priceLow' ? cents : -cents;
-    hits.push(key * POSITIONS + position);
-  }
+const inOrder = (hits: number[]): Float64Array => new Float64Array(hits).sort();
 
+/** Counts every hit, but sorts only those that may be on the pages up to the one asked for. */
+function findHits(
+  sieve: Sieve,
+  { kind, q = '', sort, page }: ProductSearch,
+): { shown: number[]; total: number } {
+  const { text, packed, starts, nameRanks } = sieve.index;
+  const scores = scoreText(text, q);
+  const kindId = kind ? KINDS.indexOf(kind) : -1;
+  const isByScore = sort === 'best';
+  const isByName = sort === 'name';
+  const priceSign = sort === 'priceLow' ? 1 : -1;
+  const needed = page * PAGE_SIZE;
+  let hits: number[] = [];
+  let bound = Number.POSITIVE_INFINITY;
+  let total = 0;
+  for (let position = 0, end = nameRanks.length; position < end; position += 1) {
+    const score = scores ? (scores[position] as number) : 1;
+    if (score === 0 || (kindId >= 0 && packed[starts[position] as number] !== kindId)) continue;
+    const cents = sieve.sift(position);
+    if (cents === NONE) continue;
+    let key = priceSign * cents;
+    if (isByScore) key = -score;
+    else if (isByName) key = nameRanks[position] as number;
+    total += 1;
+    const hit = key * POSITIONS + position;
+    if (hit > bound || hits.push(hit) < 3 * needed) continue;
+    hits = [...inOrder(hits).subarray(0, needed)];
+    bound = hits[needed - 1] as number;
+  }
+  const onPage = [...inOrder(hits).subarray(needed - PAGE_SIZE, needed)];
+  return { shown: onPage.map((hit) => hit - Math.floor(hit / POSITIONS) * POSITIONS), total };
+}
+
+export function searchProducts(index: SearchIndex, search: ProductSearch): ProductResults {
+  const { numberings, facetOrders } = index;
+  const sieve = new Sieve(index, search);
+  const { shown, total } = findHits(sieve, search);
   const facets = {
-    ...perFacet((facet) =>
-      facetOrders[facet]
-        .map((number) => ({
-          value: numberings[facet].values[number] ?? '',
-          count: sieve.tallies[facet].counts[number] ?? 0,
-        }))
-        .filter(({ count }) => count > 0),
-    ),
+    ...perFacet((facet) => {
+      const { marks } = sieve.tallies[facet];
+      const { values } = numberings[facet];
+      return facetOrders[facet]
+        .filter((number) => marks[2 * number] !== 0)
+        .map((number) => ({ value: values[number] as string, count: marks[2 * number] as number }));
+    }),
     price: sieve.lowestCents === NONE ? null : { minCents: sieve.lowestCents, maxCents: sieve.highestCents },
   };
   // "navy hoodie" shows each hoodie in navy.
-  const colorWords = wordsOf(q).filter(
+  const colorWords = wordsOf(search.q ?? '').filter(
     (word) => (numberings.color.find(word) ?? numberings.colorFamily.find(word)) !== undefined,
   );
-  const shown = Float64Array.from(hits)
-    .sort()
-    .subarray((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
-  const items = Array.from(shown, (hit) => {
-    const position = hit - Math.floor(hit / POSITIONS) * POSITIONS;
-    return toCard(sieve, entries[position] as Entry, position, colorWords);
-  });
-  return { items, total: hits.length, facets };
+  return { items: shown.map((position) => toCard(sieve, position, colorWords)), total, facets };
 }

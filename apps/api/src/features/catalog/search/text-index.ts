@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isNear, wordsOf } from './words';
 
 const MAX_QUERY_WORDS = 12;
+const PRODUCTS_PER_SLICE = 2000;
 
 /** What a word is worth by where it stands. A word of the description matches only when typed in full. */
 export const WEIGHT = { description: 1, color: 2, name: 4, brand: 6, style: 6, alias: 10, styleNumber: 14 };
@@ -15,15 +17,19 @@ export interface TextIndex {
   postings: Map<string, number[]>;
 }
 
-export function buildTextIndex(products: { words: string[]; weights: Uint8Array }[]): TextIndex {
+export async function buildTextIndex(
+  products: { words: string[]; weights: Uint8Array }[],
+): Promise<TextIndex> {
   const postings = new Map<string, number[]>();
-  products.forEach(({ words, weights }, position) => {
+  for (const [position, { words, weights }] of products.entries()) {
+    if (position % PRODUCTS_PER_SLICE === 0) await nextTurn();
     words.forEach((word, at) => {
       const list = postings.get(word);
       if (list) list.push(position, weights[at] ?? 0);
       else postings.set(word, [position, weights[at] ?? 0]);
     });
-  });
+  }
+  await nextTurn();
   const vocabulary = [...postings.keys()].sort();
   return {
     count: products.length,
@@ -53,7 +59,8 @@ function scoreWord({ count, vocabulary, spellable, postings }: TextIndex, typed:
   function credit(word: string, isWhole: boolean): void {
     const list = postings.get(word) ?? [];
     for (let at = 0; at < list.length; at += 2) {
-      const [position, weight] = [list[at] as number, list[at + 1] as number];
+      const position = list[at] as number;
+      const weight = list[at + 1] as number;
       if (!isWhole && weight === WEIGHT.description) continue;
       scores[position] = Math.max(scores[position] as number, isWhole ? 3 * weight : weight);
       isFound = true;
