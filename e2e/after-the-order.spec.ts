@@ -1,4 +1,5 @@
 import { OHIO } from '../apps/api/test/callers';
+import { importCatalog, ownFile } from '../apps/api/test/catalog-files';
 import { button, expect, field, test, text, upload } from './fixtures';
 
 const choices = (lines) =>
@@ -84,4 +85,22 @@ test('a reorder says what changed, and missing artwork is replaced on its line',
   await button(page, 'Use spare').click();
   await expect(button(page, /^Checkout · /)).toBeEnabled();
   expect((await pat.call('getCart')).lines[0]).toMatchObject({ title: 'spare', widthIn: 6, quantity: 20 });
+});
+
+test('a blank that is no longer sold is replaced without leaving the cart', async ({ page, pat, owner }) => {
+  const apron = (number, name, size) => ({ number, name, size, style: 'Apron', sku: `${number}-${size}` });
+  await importCatalog(
+    owner,
+    ownFile([apron('90', 'Old Apron', 'L'), apron('91', 'New Apron', 'L'), apron('91', 'New Apron', 'M')]),
+  );
+  const { lines } = await pat.call('addCartLine', { kind: 'blank', sku: '90-L', quantity: 3 });
+  await owner.call('editProduct', { id: lines[0].productId, hidden: true });
+  await page.goto('/cart');
+  await button(page, 'Replace item').click();
+  await button(page, 'Use Northloom New Apron').click();
+  await button(page, 'Black, L').click();
+  await button(page, 'Edit Northloom New Apron').click();
+  await button(page, 'Black, M').click();
+  await expect(text(page, 'Black · M')).toBeVisible();
+  expect((await pat.call('getCart')).lines).toMatchObject([{ sku: '91-M', quantity: 3, problems: [] }]);
 });

@@ -39,7 +39,11 @@ export function Notice({ tone, title, message, action }: Props): ReactElement {
           </Text>
         )}
         <Text variant="caption">{message}</Text>
-        {action && <Button {...action} />}
+        {action && (
+          <Box style={{ marginTop: 4 }}>
+            <Button {...action} />
+          </Box>
+        )}
       </Box>
     </Box>
   );

@@ -9,7 +9,7 @@ export function OfflineBanner(): ReactElement | null {
     <Box role="status" aria-live="polite" row justify="center" gap={8} padX={16} padY={8} fill="text">
       <Icon icon={WifiOff} tone="page" size={16} />
       <Text variant="label" tone="page">
-        You're offline. Showing what's saved on this device.
+        You're offline. Showing saved data.
       </Text>
     </Box>
   );

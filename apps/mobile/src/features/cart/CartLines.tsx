@@ -6,6 +6,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useAction, useQuery } from '../../data/api';
 import { useNavigate } from '../../data/navigation';
 import { Box, Card, IconButton, Notice, Stepper, Text, Thumb } from '../../ui';
+import { BlankReplacement } from '../../widgets/BlankReplacement';
 import { LineProblems } from '../../widgets/LineProblems';
 import { ReorderChanges } from '../../widgets/ReorderChanges';
 
@@ -33,6 +34,13 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
   }, [typed, id, update]);
   if (typed === line.quantity && !updating.isRunning) setTyped(undefined);
 
+  const [isChanging, setChanging] = useState(false);
+  function edit(): void {
+    if (line.kind === 'blank') setChanging(true);
+    else if (line.gangSheetId) navigation.push('SheetBuilder', { sheetId: line.gangSheetId, lineId: id });
+    else navigation.push('Builder', { type, lineId: id });
+  }
+
   return (
     <Card pad={12}>
       <Box row align="flex-start" gap={12}>
@@ -44,13 +52,15 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           <Text variant="caption" tone="secondary">
             {line.detail}
           </Text>
-          <Text variant="caption" tone="secondary" figures>
-            {formatCents(line.unitPriceCents)} each
-          </Text>
+          <Box row wrap justify="space-between" style={{ columnGap: 8 }}>
+            <Text variant="caption" tone="secondary" figures>
+              {formatCents(line.unitPriceCents)} each
+            </Text>
+            <Text variant="strong" figures>
+              {formatCents(line.totalCents)}
+            </Text>
+          </Box>
         </Box>
-        <Text variant="strong" figures>
-          {formatCents(line.totalCents)}
-        </Text>
       </Box>
       <LineProblems line={line} />
       {error && <Notice tone="error" message={error.message} />}
@@ -63,17 +73,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
             onChange={setTyped}
           />
         </Box>
-        {line.kind === 'transfer' && (
-          <IconButton
-            label={`Edit ${title}`}
-            icon={Pencil}
-            onPress={() =>
-              line.gangSheetId
-                ? navigation.push('SheetBuilder', { sheetId: line.gangSheetId, lineId: id })
-                : navigation.push('Builder', { type, lineId: id })
-            }
-          />
-        )}
+        <IconButton label={`Edit ${title}`} icon={Pencil} onPress={edit} />
         <IconButton
           label={`Remove ${title}`}
           icon={Trash}
@@ -81,6 +81,16 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           onPress={() => remove({ id }).catch(() => undefined)}
         />
       </Box>
+      {isChanging && (
+        <BlankReplacement
+          line={line}
+          onPick={(changes) => {
+            setChanging(false);
+            update({ id, ...changes }).catch(() => undefined);
+          }}
+          onClose={() => setChanging(false)}
+        />
+      )}
     </Card>
   );
 }

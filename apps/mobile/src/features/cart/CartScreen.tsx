@@ -1,12 +1,13 @@
 import type { Query } from '@printshop/client';
 import type { Cart } from '@printshop/contract';
 import { formatCents } from '@printshop/core';
+import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { useQuery } from '../../data/api';
 import { useOffline } from '../../data/connection';
 import { useOpenTab } from '../../data/navigation';
-import { Button, Card, EmptyState, useIsWide } from '../../ui';
+import { Box, Button, Card, EmptyState, useIsWide } from '../../ui';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
 import { AmountRow, TotalsCard } from '../../widgets/TotalsCard';
@@ -63,13 +64,15 @@ function FullCart({ cart }: { cart: Query<Cart> & { data: Cart } }): ReactElemen
         <CheckoutBar
           quote={quote}
           isQuoting={query.isFetching}
-          blocker={blocker ?? (query.error && 'There is no total yet. See why above.')}
+          blocker={blocker ?? query.error?.message}
           change={change}
         />
       }
     >
-      <CartLines lines={lines} />
-      <Button kind="quiet" label="Add something else" onPress={() => openTab('Home')} />
+      <Box gap={4}>
+        <CartLines lines={lines} />
+        <Button kind="quiet" icon={Plus} label="Add something else" onPress={() => openTab('Home')} />
+      </Box>
       {isWide && !isLoading && deliverySection}
     </Screen>
   );
