@@ -5,6 +5,7 @@ import { unzipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
 import { buyLabel } from '../src/features/shipping';
 import { guest, OHIO, refusal, samplePng } from './callers';
+import { stockTeamShirt, WHITE_LETTERS } from './team-shirt';
 import { testShop } from './test-shop';
 
 const shop = testShop();
@@ -138,6 +139,14 @@ describe('deleting an account', () => {
       name: SECRET.businessName,
     });
     await pat.call('addCartLine', { kind: 'transfer', gangSheetId: sheet.id, quantity: 1 });
+    const garments = (await stockTeamShirt(shop.shop))({ L: 1 });
+    const addTeam = (name) =>
+      pat.call('saveJob', {
+        garments,
+        lettering: WHITE_LETTERS,
+        roster: [{ row: 1, name, number: '7', size: 'L' }],
+      });
+    await addTeam('Okonkwo');
     const open = await order();
     const certificate = await pat.call('addCertificate', {
       state: 'OH',
@@ -166,6 +175,7 @@ describe('deleting an account', () => {
     await owner.call('grantCredit', { id: pat.id, amountCents: 500, reason: `Sorry, ${SECRET.name}` });
     await guest(shop.url).call('requestPasswordReset', { email: pat.email });
     await pat.addTransfer({ artworkId: unused.id });
+    await addTeam('Thibodeaux');
     await pat.beginCheckout(delivery);
 
     expect((await refusal(pat.call('deleteMe', { confirm: 'delete' }))).code).toBe('invalid_input');
@@ -178,8 +188,9 @@ describe('deleting an account', () => {
 
     // The paid order is still made and sent.
     const itemIds = open.items.map(({ id }) => id);
-    expect((await owner.printFile(itemIds[1])).length).toBeGreaterThan(0);
-    const run = await owner.call('createPrintRun', { itemIds });
+    const printIds = open.items.filter(({ kind }) => kind === 'transfer').map(({ id }) => id);
+    expect((await owner.printFile(printIds[1])).length).toBeGreaterThan(0);
+    const run = await owner.call('createPrintRun', { itemIds: printIds });
     await eventually(async () =>
       expect((await owner.call('getPrintRun', { id: run.id })).status).toBe('done'),
     );
@@ -193,6 +204,8 @@ describe('deleting an account', () => {
       pat.email,
       'Secret Mascot',
       'Quixote',
+      'Okonkwo',
+      'Thibodeaux',
       'PO-PRIVATE',
       'push-token-of-pat',
       ordered.id,

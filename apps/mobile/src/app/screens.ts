@@ -8,6 +8,7 @@ import { editorScreens } from '../features/editor/screens';
 import { homeScreens } from '../features/home/screens';
 import { notificationScreens } from '../features/notifications/screens';
 import { orderScreens } from '../features/orders/screens';
+import { pairingScreens } from '../features/pairing/screens';
 import { paymentScreens } from '../features/payment/screens';
 import { quickOrderScreens } from '../features/quick-order/screens';
 import { sheetScreens } from '../features/sheet/screens';
@@ -24,6 +25,7 @@ export const screens: ScreenTable = {
   ...homeScreens,
   ...notificationScreens,
   ...orderScreens,
+  ...pairingScreens,
   ...paymentScreens,
   ...quickOrderScreens,
   ...sheetScreens,

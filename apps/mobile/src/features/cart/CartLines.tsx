@@ -1,18 +1,20 @@
 import { type CartLine, MAX_QUANTITY } from '@printshop/contract';
-import { formatCents } from '@printshop/core';
+import { formatCents, groupPairs } from '@printshop/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useAction, useQuery } from '../../data/api';
 import { useNavigate } from '../../data/navigation';
-import { Box, Card, IconButton, Notice, Stepper, Text, Thumb } from '../../ui';
+import { Box, IconButton, Notice, Stepper, Text, Thumb } from '../../ui';
 import { BlankReplacement } from '../../widgets/BlankReplacement';
 import { LineProblems } from '../../widgets/LineProblems';
 import { ReorderChanges } from '../../widgets/ReorderChanges';
+import { JobCard } from './JobCard';
+import { PairCard } from './PairCard';
 
 const SAVE_AFTER_MS = 350;
 
-function CartLineCard({ line }: { line: CartLine }): ReactElement {
+function CartLineRows({ line, onRemove }: { line: CartLine; onRemove?: () => void }): ReactElement {
   const { id, title } = line;
   const navigation = useNavigate();
   const [update, updating] = useAction('updateCartLine');
@@ -42,7 +44,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
   }
 
   return (
-    <Card pad={12}>
+    <>
       <Box row align="flex-start" gap={12}>
         <Thumb url={line.thumbUrl} size={72} />
         <Box grow>
@@ -78,7 +80,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           label={`Remove ${title}`}
           icon={Trash}
           disabled={removing.isRunning}
-          onPress={() => remove({ id }).catch(() => undefined)}
+          onPress={onRemove ?? (() => remove({ id }).catch(() => undefined))}
         />
       </Box>
       {isChanging && (
@@ -91,7 +93,7 @@ function CartLineCard({ line }: { line: CartLine }): ReactElement {
           onClose={() => setChanging(false)}
         />
       )}
-    </Card>
+    </>
   );
 }
 
@@ -99,9 +101,18 @@ export function CartLines({ lines }: { lines: CartLine[] }): ReactElement {
   return (
     <Box gap={12}>
       <ReorderChanges lines={lines} />
-      {lines.map((line) => (
-        <CartLineCard key={line.id} line={line} />
-      ))}
+      {groupPairs(lines).map((group) => {
+        const [{ id, job }] = group;
+        return job ? (
+          <JobCard key={id} job={job} lines={group} />
+        ) : (
+          <PairCard
+            key={id}
+            lines={group}
+            renderLine={(line, onRemove) => <CartLineRows line={line} onRemove={onRemove} />}
+          />
+        );
+      })}
     </Box>
   );
 }

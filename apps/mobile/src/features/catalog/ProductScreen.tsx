@@ -1,6 +1,7 @@
 import type { CatalogProduct, Swatch } from '@printshop/contract';
 import { formatCents, sum } from '@printshop/core';
 import PackageX from 'lucide-react-native/icons/package-x';
+import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useQuery } from '../../data/api';
 import { useNavigate, useOpenTab, useParams } from '../../data/navigation';
@@ -25,13 +26,25 @@ function ProductOnSale({ product, swatch }: { product: CatalogProduct; swatch: S
       pieces: sum(order.picks.map(({ variant, quantity }) => (variant.color === each.name ? quantity : 0))),
     }))
     .filter(({ pieces }) => pieces > 0);
+  function pair(): void {
+    const sizes = order.picks
+      .filter(({ variant }) => variant.color === swatch.name)
+      .map(({ variant, quantity }) => `${variant.size}:${quantity}`)
+      .join('|');
+    navigation.navigate('Pair', { productId: product.id, color: swatch.name, sizes });
+  }
   const gallery = <Gallery product={product} swatch={swatch} />;
 
   return (
     <Screen
       title={`${product.brand} ${product.styleNumber}`}
       pinned={isWide && gallery}
-      footer={<OrderBar order={order} />}
+      footer={
+        <>
+          <OrderBar order={order} />
+          <Button label="Pair with transfer" icon={Stamp} onPress={pair} />
+        </>
+      }
     >
       {!isWide && gallery}
       <Box gap={4}>

@@ -7,6 +7,7 @@ import { Box, Button, PIGMENT, Section, Tap, Text } from '../../ui';
 import { BlankPicture } from '../../widgets/BlankPicture';
 import { ProductTiles } from '../../widgets/ProductTiles';
 import { Screen } from '../../widgets/Screen';
+import { DecoratedSections } from './DecoratedSections';
 import { DEPARTMENTS } from './use-filters';
 
 const TINTS = [
@@ -66,6 +67,7 @@ export default function ShopScreen(): ReactElement {
       {kinds.map((summary) => (
         <StyleRail key={summary.kind} {...summary} />
       ))}
+      <DecoratedSections />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { Order, Refund } from '@printshop/contract';
-import { formatCents } from '@printshop/core';
+import { formatCents, groupPairs } from '@printshop/core';
 import { type ReactElement, useState } from 'react';
 import { useQuery } from '../../data/api';
 import { countOf, formatDate } from '../../data/format';
 import { useParams } from '../../data/navigation';
 import { Box, Button, Card, Notice, Section, Text } from '../../ui';
+import { JobSummary } from '../../widgets/JobSummary';
 import { Pending } from '../../widgets/Pending';
 import { ReorderButton } from '../../widgets/ReorderButton';
 import { Screen } from '../../widgets/Screen';
@@ -97,6 +98,14 @@ export default function OrderScreen(): ReactElement {
           <RefundNotice key={refund.id} {...refund} />
         ))}
         <ProblemReports orderId={order.id} />
+        {groupPairs(order.items).map(
+          (items) =>
+            items[0].job && (
+              <Card key={items[0].id} pad={12}>
+                <JobSummary job={items[0].job} lines={items} />
+              </Card>
+            ),
+        )}
         {order.items.slice(0, shown).map((item) => (
           <OrderItemCard key={item.id} item={item} order={order} />
         ))}

@@ -14,7 +14,7 @@ interface Props {
 
 /** One page for each paired job: what goes on which garments. */
 export function WorkTickets({ order, pressing }: Props): ReactElement[] {
-  return pairedJobs(order).map(({ garments, transfers }, index, jobs) => (
+  return pairedJobs(order).map(({ garments, transfers, names, mockUpUrl }, index, jobs) => (
     <article key={garments[0]?.id}>
       <header>
         <div>
@@ -27,6 +27,14 @@ export function WorkTickets({ order, pressing }: Props): ReactElement[] {
         </div>
         <Barcode code={order.number} />
       </header>
+      <p>
+        <b>
+          {garments.some((item) => item.pressingCents !== undefined)
+            ? 'Press these before packing.'
+            : 'Pack the transfers loose. Do not press.'}
+        </b>
+      </p>
+      {mockUpUrl && <img className="mock-up" src={mockUpUrl} alt="Mock-up" />}
       <div className="designs">
         {transfers.map((item) => (
           <figure key={item.id}>
@@ -65,6 +73,30 @@ export function WorkTickets({ order, pressing }: Props): ReactElement[] {
           ))}
         </tbody>
       </table>
+      {names.length > 0 && (
+        <table>
+          <thead>
+            <tr>
+              <th colSpan={3}>Names and numbers</th>
+              <th className="figure">Quantity</th>
+            </tr>
+          </thead>
+          <tbody>
+            {names.map((item) => (
+              <tr key={item.id}>
+                <td width={24}>
+                  <span className="tick" />
+                </td>
+                <td>
+                  <b>{item.title}</b>
+                </td>
+                <td>{item.detail}</td>
+                <td className="figure">{item.quantity}</td>
+              </tr>
+            ))}
+          </tbody>
+        </table>
+      )}
     </article>
   ));
 }

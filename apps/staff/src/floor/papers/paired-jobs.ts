@@ -1,25 +1,30 @@
 import type { FloorItem, FloorOrder } from '@printshop/contract';
+import { groupPairs } from '@printshop/core';
 import { liveItems } from '../status';
 
 export interface PairedJob {
   garments: FloorItem[];
+  /** Those that every garment of a size gets. */
   transfers: FloorItem[];
+  /** The roster's prints. */
+  names: FloorItem[];
+  mockUpUrl: string | null;
 }
 
-/** The groups of lines that `pairedLineId` joins, in whichever direction it points. */
 export function pairedJobs(order: FloorOrder): PairedJob[] {
-  const groupOf = new Map(order.items.map((item) => [item.id, [item]]));
-  for (const { id, pairedLineId } of order.items) {
-    const [own, other] = [groupOf.get(id), groupOf.get(pairedLineId ?? '')];
-    if (!own || !other || own === other) continue;
-    other.push(...own);
-    for (const member of own) groupOf.set(member.id, other);
-  }
-  return [...new Set(groupOf.values())]
-    .map((group) => liveItems(order).filter((item) => group.includes(item)))
-    .map((items) => ({
-      garments: items.filter((item) => item.kind === 'blank'),
-      transfers: items.filter((item) => item.kind === 'transfer'),
-    }))
-    .filter(({ garments, transfers }) => garments.length > 0 && transfers.length > 0);
+  return groupPairs(order.items)
+    .map((group) => {
+      const [{ job, thumbUrl }] = group;
+      const items = liveItems(order).filter((item) => group.includes(item));
+      const prints = items.filter((item) => item.kind === 'transfer');
+      const isName = ({ placement }: FloorItem): boolean =>
+        placement !== undefined && !job?.designs.some((design) => design.placement === placement);
+      return {
+        garments: items.filter((item) => item.kind === 'blank'),
+        transfers: prints.filter((item) => !isName(item)),
+        names: prints.filter(isName),
+        mockUpUrl: job ? thumbUrl : null,
+      };
+    })
+    .filter(({ garments, transfers, names }) => garments.length > 0 && transfers.length + names.length > 0);
 }

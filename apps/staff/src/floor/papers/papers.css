@@ -137,3 +137,13 @@
   height: 2.2in;
   margin-bottom: 4pt;
 }
+
+.papers .mock-up {
+  display: block;
+  height: 3in;
+  margin: 0 auto 0.2in;
+}
+
+.papers .mock-up + .designs .picture {
+  height: 0.9in;
+}

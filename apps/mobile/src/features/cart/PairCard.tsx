@@ -1,0 +1,45 @@
+import type { CartLine } from '@printshop/contract';
+import { type ReactElement, useState } from 'react';
+import { useAction } from '../../data/api';
+import { useNavigate } from '../../data/navigation';
+import { Box, Button, Card, Divider } from '../../ui';
+import { RemovePairSheet } from './RemovePairSheet';
+
+interface Props {
+  /** One plain line, or plain lines that `pairedLineId` joins. */
+  lines: CartLine[];
+  /** With `onRemove`, a line leaves its removal to the card. */
+  renderLine: (line: CartLine, onRemove?: () => void) => ReactElement;
+}
+
+export function PairCard({ lines, renderLine }: Props): ReactElement {
+  const navigation = useNavigate();
+  const [remove] = useAction('removeCartLine');
+  const [isRemoving, setRemoving] = useState(false);
+  const isPair = new Set(lines.map(({ kind }) => kind)).size > 1;
+  const loose = isPair
+    ? undefined
+    : lines.find((line) => line.artworkId && !line.gangSize && !line.problems[0]);
+  async function removeAllBut(keep?: CartLine['kind']): Promise<void> {
+    for (const { id, kind } of lines) if (kind !== keep) await remove({ id });
+  }
+  return (
+    <Card pad={12}>
+      {lines.map((line, at) => (
+        <Box key={line.id} gap={12}>
+          {at > 0 && <Divider />}
+          {renderLine(line, isPair ? () => setRemoving(true) : undefined)}
+        </Box>
+      ))}
+      {loose && (
+        <Button
+          kind="quiet"
+          label="Pair with blanks"
+          spokenAs={`Pair ${loose.title} with blanks`}
+          onPress={() => navigation.push('Pair', { lineIds: loose.id })}
+        />
+      )}
+      {isRemoving && <RemovePairSheet onRemove={removeAllBut} onClose={() => setRemoving(false)} />}
+    </Card>
+  );
+}

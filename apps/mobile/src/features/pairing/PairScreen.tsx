@@ -1,0 +1,73 @@
+import { skipToken } from '@printshop/client';
+import PackageX from 'lucide-react-native/icons/package-x';
+import type { ReactElement } from 'react';
+import { useQuery } from '../../data/api';
+import { useNavigate, useParams } from '../../data/navigation';
+import { Button, EmptyState } from '../../ui';
+import { Pending } from '../../widgets/Pending';
+import { Screen } from '../../widgets/Screen';
+import { BlankChooser } from './BlankChooser';
+import { JobBuilder } from './JobBuilder';
+import { finishesFor } from './job-draft';
+
+export default function PairScreen(): ReactElement {
+  const navigation = useNavigate();
+  const { productId, jobId, lineIds = '', finishId, style } = useParams('Pair') ?? {};
+  const product = useQuery('getProduct', productId ? { id: productId } : skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
+  const transfers = useQuery('listTransferProducts');
+  const shop = useQuery('getShop');
+  const cart = useQuery('getCart');
+  const blank = product.currentData;
+
+  if (!transfers.data || !shop.data || !cart.data || (productId && !blank))
+    return (
+      <Screen title="Pair with transfer">
+        <Pending of={[product, transfers, shop, cart]} heights={[220, 120, 240]} />
+      </Screen>
+    );
+
+  const lines = cart.data.lines.filter(({ id }) => id === jobId || lineIds.includes(id));
+  if (!blank) {
+    const finish = transfers.data.items.find(({ id }) => id === (lines[0]?.transferProductId ?? finishId));
+    return (
+      <BlankChooser
+        kind={finish && (finish.goesOn === 'fabric' ? 'apparel' : 'hardGood')}
+        style={style}
+        cartLines={lines.length > 0 ? cart.data.lines : []}
+        onPick={({ blankLineIds = [], ...picked }) =>
+          navigation.setParams({
+            ...picked,
+            lineIds: [lineIds, ...blankLineIds].filter(Boolean).join() || undefined,
+          })
+        }
+      />
+    );
+  }
+
+  const sticking = finishesFor(blank.kind, transfers.data.items);
+  const finish = sticking.find(({ id }) => id === finishId) ?? sticking[0];
+  const [variant] = blank.variants;
+  if (!finish || !variant)
+    return (
+      <Screen title="Pair with transfer">
+        <EmptyState
+          icon={PackageX}
+          message={variant ? `The shop has no transfer for ${blank.name}.` : `${blank.name} is discontinued.`}
+        >
+          <Button kind="primary" label="Choose another blank" onPress={() => navigation.replace('Pair')} />
+        </EmptyState>
+      </Screen>
+    );
+  return (
+    <JobBuilder
+      product={blank}
+      shop={shop.data}
+      finishes={sticking}
+      finish={finish}
+      cartLines={cart.data.lines}
+      lines={lines}
+    />
+  );
+}

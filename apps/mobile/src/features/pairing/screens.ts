@@ -1,0 +1,35 @@
+import { lazy } from 'react';
+import type { ScreenTable } from '../../data/navigation';
+
+declare module '../../data/navigation' {
+  interface Screens {
+    /**
+     * Without a `productId` it asks for a blank. `jobId` edits that job of the cart. `lineIds`, joined by commas, are
+     * plain cart lines to make a job of. `color` and `sizes`, such as "M:4|L:6", are put into the draft.
+     */
+    Pair:
+      | Partial<
+          Record<
+            'productId' | 'color' | 'sizes' | 'jobId' | 'lineIds' | 'finishId' | 'style' | 'pressed',
+            string
+          >
+        >
+      | undefined;
+    Names: undefined;
+  }
+}
+
+export const pairingScreens: ScreenTable = {
+  Pair: {
+    path: 'pair',
+    title: 'Pair with transfer',
+    needsSignIn: 'Sign in to put your artwork on blanks.',
+    component: lazy(() => import('./PairScreen')),
+  },
+  Names: {
+    path: 'names-and-numbers',
+    title: 'Names and numbers',
+    needsSignIn: 'Sign in to order names and numbers.',
+    component: lazy(() => import('./NamesScreen')),
+  },
+};

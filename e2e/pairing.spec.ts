@@ -1,0 +1,174 @@
+import sharp from 'sharp';
+import { OHIO, samplePng } from '../apps/api/test/callers';
+import { button, expect, field, payWithCard, test, text, upload } from './fixtures';
+
+const PRICES = { YM: 350, M: 400, L: 400, XL: 425, '2XL': 600 };
+const SIZES = Object.keys(PRICES);
+const FRONT_WIDTHS = { YM: 8.5, M: 11, L: 11, XL: 11, '2XL': 12 };
+const NAMES = ["O'NEIL", 'PEÑA', 'José', 'VANDENBERGHE-KOWALSKI', 'LI', 'MÜLLER'];
+const PLAYERS = Array.from({ length: 48 }, (_, at) => ({
+  name: NAMES[at % NAMES.length],
+  number: String(at).padStart(2, '0'),
+  size: SIZES[at % SIZES.length],
+}));
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+async function importShirt(owner, styleNumber) {
+  const rows = ['Navy', 'White'].flatMap((color) =>
+    SIZES.map(
+      (size) =>
+        `apparel,Northloom,${styleNumber},Tee,Team Tee,,${color},${size},${styleNumber}-${color}-${size},${PRICES[size] / 100},60,6,`,
+    ),
+  );
+  const header = 'kind,brand,style_number,style,name,description,color,size,sku,price,stock,weight_oz,image';
+  await owner.call(
+    'startCatalogImport',
+    {},
+    { files: [new File([[header, ...rows].join('\n')], 'own.csv')] },
+  );
+  const search = async () => (await owner.call('searchProducts', { q: styleNumber })).items;
+  await expect.poll(search, { timeout: 60_000 }).toHaveLength(1);
+  return (await search())[0].id;
+}
+
+test('a 48-shirt team order, shipped blind and tax-exempt', async ({ page, pat, owner }) => {
+  test.setTimeout(240_000);
+  const productId = await importShirt(owner, '4800');
+  await pat.shipTo(OHIO);
+  const certificate = { state: 'OH', businessName: 'Pat Prints', number: '1', expiresOn: '2099-01-01' };
+  const { id } = await pat.call('addCertificate', certificate);
+  await pat.call(
+    'attachCertificateFile',
+    { id },
+    { files: [new File([await samplePng(200)], 'permit.png')] },
+  );
+  await owner.call('reviewCertificate', { id, status: 'approved' });
+
+  await page.goto(`/products/${productId}`);
+  await button(page, 'Pair with transfer').click();
+  await button(page, 'Add artwork: Front').click();
+  await upload(page, button(page, 'Upload new artwork'), [
+    { name: 'logo.png', buffer: await samplePng(2400, 1200, '#FFD83D') },
+  ]);
+  await expect(field(page, 'Front width')).toHaveValue('11');
+
+  await button(page, 'Paste roster').click();
+  const rows = PLAYERS.map(({ name, number, size }, at) =>
+    [name, number, at === 1 ? 'Huge' : size].join('\t'),
+  );
+  await field(page, 'Roster').fill(['Name\tNumber\tSize', ...rows].join('\n'));
+  await button(page, 'Use this roster').click();
+  await expect(text(page, /^Row 3: “Huge”/)).toBeVisible();
+  await expect(button(page, 'Add to cart')).toBeDisabled();
+  await page.reload();
+  await button(page, 'Edit row 3').click();
+  await page.getByRole('group', { name: 'Size' }).getByText('M', { exact: true }).click();
+  await button(page, 'Save row').click();
+  await expect(field(page, 'Quantity, M')).toHaveValue('10');
+  await page.getByRole('radio', { name: /^Pressed by the shop/ }).click();
+  await button(page, 'Add to cart').click();
+
+  await expect(page.getByTestId('job')).toHaveCount(1, { timeout: 60_000 });
+  await page
+    .getByRole('radio', { name: /Ground/ })
+    .first()
+    .click();
+  await button(page, 'PO number and blind shipping').click();
+  await page.getByRole('switch', { name: 'Ship blind' }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Tax exempt')).toBeVisible();
+  await button(page, /^Checkout · /).click();
+  await payWithCard(page);
+  await expect(text(page, /^Order \d+$/)).toBeVisible();
+
+  const [order] = (await pat.call('listOrders', {})).items;
+  const [fronts, backs] = ['front', 'back'].map((place) =>
+    order.items.filter(({ placement }) => placement === place),
+  );
+  expect(fronts.map(({ widthIn, quantity }) => [widthIn, quantity])).toEqual([
+    [8.5, 10],
+    [11, 29],
+    [12, 9],
+  ]);
+  expect(backs.map(({ title, quantity }) => [title, quantity])).toEqual(
+    PLAYERS.map(({ name, number }) => [`${name} ${number}`, 1]),
+  );
+
+  // 96 transfers earn 15% off 3¢ a square inch. Pressing is $3 and $2 a shirt.
+  const transferCents = (widthPx, heightPx) => Math.round(((widthPx / 3) * (heightPx / 3) * 3 * 85) / 1e6);
+  let expectedCents = 250 + order.shippingCents;
+  const files = await Promise.all(
+    [...fronts, ...backs].map(async (item) => sharp(await owner.printFile(item.id)).metadata()),
+  );
+  expect(files.slice(0, 3).map(({ width, height }) => [width, height])).toEqual([
+    [2550, 1275],
+    [3300, 1650],
+    [3600, 1800],
+  ]);
+  for (const [at, { name, size }] of PLAYERS.entries()) {
+    const { width, height, density } = files[3 + at];
+    const scale = size === 'YM' ? 8.5 / 11 : 1;
+    expect(density).toBe(300);
+    expect(backs[at].detail).toContain(`Back of ${size} ·`);
+    expect(width).toBeLessThanOrEqual(13 * scale * 300 + 2);
+    // A 2 in name, a 0.7 in gap and an 8 in number. Accents add a little, and the longest name is set smaller.
+    expect(height / 300 / scale).toBeCloseTo(10.7, name === 'LI' ? 1 : -0.3);
+    const frontPx = FRONT_WIDTHS[size] * 300;
+    expectedCents += PRICES[size] + 500 + transferCents(frontPx, frontPx / 2) + transferCents(width, height);
+  }
+  expect(order).toMatchObject({ totalCents: expectedCents, taxCents: 0, blind: true, sameDay: false });
+
+  await page.goto(`/orders/${order.id}`);
+  await button(page, /^Reorder/)
+    .last()
+    .click();
+  await button(page, 'Edit sizes and prints').click();
+  await expect(text(page, 'Names and numbers (48)')).toBeVisible();
+});
+
+test('a transfer in the cart is paired, follows the garments, and can be kept alone', async ({
+  page,
+  pat,
+  owner,
+}) => {
+  await importShirt(owner, '4900');
+  await pat.addTransfer({ artworkId: (await pat.upload(await samplePng(1800, 1800, '#1A2240'))).id });
+  await page.goto('/cart');
+  await button(page, 'Pair logo with blanks').click();
+  await field(page, 'Search blanks').fill('4900');
+  await button(page, 'Northloom Team Tee').first().click();
+  await page.getByRole('radio', { name: 'Navy' }).click();
+  await expect(text(page, 'Front: hard to see on Navy')).toBeVisible();
+  await page.getByRole('radio', { name: 'White' }).click();
+  await field(page, 'Quantity, L').fill('3');
+  const download = page.waitForEvent('download');
+  await button(page, 'Save mock-up as a picture').click();
+  expect((await sharp(await (await download).path()).metadata()).height).toBe(1000);
+  await button(page, 'Add to cart').click();
+
+  await button(page, 'Edit sizes and prints').click();
+  await field(page, 'Quantity, L').fill('5');
+  await button(page, 'Save changes').click();
+  await expect(text(page, 'logo × 5')).toBeVisible();
+  await button(page, 'Remove Northloom Team Tee').click();
+  await button(page, 'Keep only the transfers').click();
+  await expect
+    .poll(async () => (await pat.call('getCart')).lines)
+    .toMatchObject([{ kind: 'transfer', quantity: 5 }]);
+});
+
+test('names and numbers are ordered alone', async ({ page, pat }) => {
+  await page.goto('/shop');
+  await text(page, 'Names and numbers').click();
+  await upload(page, button(page, 'CSV or XLSX'), [
+    { name: 'team.csv', buffer: Buffer.from('Name,No.\nPEÑA,07\nLI,00\n') },
+  ]);
+  await button(page, 'Price as singles or a sheet').click();
+  await expect(text(page, 'PEÑA 07')).toBeVisible();
+  await button(page, /^Add .*to cart/).click();
+  await expect
+    .poll(async () => (await pat.call('getCart')).subtotalCents, { timeout: 30_000 })
+    .toBeGreaterThan(0);
+  expect((await pat.call('listArtwork', {})).total).toBe(0);
+});
