@@ -147,3 +147,23 @@ test('a dropped PDF asks which page, and it stays attached as the finish and siz
   expect(chosen.page).toBe(2);
   expect((await pat.call('getCart')).lines).toMatchObject([{ artworkId: chosen.id, widthIn: 4 }]);
 });
+
+test('a screenshot is cropped to its design', async ({ page, pat, shop }) => {
+  const { id } = await pat.upload(await samplePng(600, 1200));
+  await page.goto(`/build/dtf?artworkId=${id}`);
+  await button(page, 'Edit artwork').click();
+  await radio(page, 'Crop').click();
+  await field(page, 'Cut from the top').fill('50');
+  await field(page, 'Cut from the right').fill('50');
+  await button(page, 'Save as a new version').click();
+  await expect(text(page, '300 × 600 px')).toBeVisible();
+  // The lower left quarter of a disc has its ink at the upper right.
+  const at = await readColors(await download(shop.url, (await latestOf(pat)).currentUrl));
+  expect([at(0.9, 0.1)[3], at(0.1, 0.9)[3]]).toEqual([255, 0]);
+
+  const editOps = [{ op: 'crop', x: 1, y: 0.5, width: 0, height: 1 }];
+  expect(await pat.call('createArtworkVersion', { id, editOps })).toMatchObject({
+    widthPx: 1,
+    heightPx: 600,
+  });
+});

@@ -8,6 +8,10 @@ const share = z.number().min(0).max(1);
 /** The printed width, which turns sizes in inches into pixels. Without it, the picture is taken at 300 DPI. */
 const atWidthIn = z.number().min(0.5).max(1000).optional();
 
+/** Part of a picture, in shares of its width and height. */
+export const region = z.object({ x: share, y: share, width: share, height: share });
+export type Region = z.output<typeof region>;
+
 export const editOp = z.discriminatedUnion('op', [
   z.object({
     op: z.literal('bgRemove'),
@@ -25,16 +29,13 @@ export const editOp = z.discriminatedUnion('op', [
   }),
   z.object({ op: z.literal('fill'), color: hexColor }),
   z.object({ op: z.literal('trim') }),
+  region.extend({ op: z.literal('crop') }),
   z.object({ op: z.literal('harden') }),
   z.object({ op: z.literal('halftone'), atWidthIn }),
   z.object({ op: z.literal('despeckle'), atWidthIn }),
   z.object({ op: z.literal('thicken'), byIn: z.number().positive().max(0.25), atWidthIn }),
 ]);
 export type EditOp = z.output<typeof editOp>;
-
-/** Part of a picture, in shares of its width and height. */
-export const region = z.object({ x: share, y: share, width: share, height: share });
-export type Region = z.output<typeof region>;
 
 export const finding = z.object({
   code: z.enum([

@@ -51,6 +51,17 @@ const toExtract = ({ left, top, right, bottom }: Bounds) => ({
   height: bottom - top,
 });
 
+/** A region's pixels: at least one, and none past the picture's edge. */
+function boundsOf({ width, height }: Raster, kept: Region): Bounds {
+  const span = (from: number, length: number, sizePx: number): [number, number] => {
+    const start = Math.min(sizePx - 1, Math.round(from * sizePx));
+    return [start, Math.min(sizePx, Math.max(start + 1, Math.round((from + length) * sizePx)))];
+  };
+  const [left, right] = span(kept.x, kept.width, width);
+  const [top, bottom] = span(kept.y, kept.height, height);
+  return { left, top, right, bottom };
+}
+
 async function apply(picture: Raster, op: EditOp): Promise<Raster> {
   const widthIn = ('atWidthIn' in op && op.atWidthIn) || picture.width / PRINT_DPI;
   switch (op.op) {
@@ -58,6 +69,8 @@ async function apply(picture: Raster, op: EditOp): Promise<Raster> {
       return removeBackground(picture, { marks: op.marks });
     case 'trim':
       return toRaster(openRaster(picture).extract(toExtract(inkBounds(picture))));
+    case 'crop':
+      return toRaster(openRaster(picture).extract(toExtract(boundsOf(picture, op))));
     case 'replace':
       replaceColor(picture, op);
       break;

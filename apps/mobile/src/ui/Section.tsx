@@ -13,8 +13,8 @@ export function Section({
 }): ReactElement {
   return (
     <Box gap={8}>
-      <Box row gap={8}>
-        <Text variant="heading" level={2} grow>
+      <Box row wrap justify="space-between" gap={8}>
+        <Text variant="heading" level={2}>
           {title}
         </Text>
         {action}

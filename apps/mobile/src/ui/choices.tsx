@@ -152,12 +152,21 @@ export function ChoiceRow({
       >
         {selected && <Icon icon={Check} tone="page" size={14} />}
       </Box>
-      <LabelAndDetail label={label} detail={detail} />
-      {price !== undefined && (
-        <Text variant="strong" figures>
-          {price}
-        </Text>
-      )}
+      <Box grow>
+        <Box row wrap justify="space-between" style={{ columnGap: 12 }}>
+          <Text variant="strong">{label}</Text>
+          {price !== undefined && (
+            <Text variant="strong" figures>
+              {price}
+            </Text>
+          )}
+        </Box>
+        {detail !== undefined && (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </Box>
     </Tap>
   );
 }

@@ -22,6 +22,9 @@ import {
   useIsWide,
 } from '../ui';
 
+/** A title is large already, and with large text it would lose its end to the icons beside it. */
+const MAX_TITLE_SCALE = 1.2;
+
 function Brand(): ReactElement {
   const { name = '', logo } = useQuery('getShop').data ?? {};
   const { ink } = useColors();
@@ -36,7 +39,7 @@ function Brand(): ReactElement {
           <Path d="M16 4v24M4 16h24" stroke={PIGMENT.white} strokeWidth={2} />
         </Svg>
       )}
-      <Text variant="title" numberOfLines={1}>
+      <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {name}
       </Text>
     </Box>
@@ -152,7 +155,12 @@ export function Header({ title, actions, maxWidth }: HeaderProps): ReactElement 
             {title === undefined ? (
               <Brand />
             ) : (
-              <Text variant={isWide ? 'display' : 'title'} level={1} numberOfLines={1}>
+              <Text
+                variant={isWide ? 'display' : 'title'}
+                level={1}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              >
                 {title}
               </Text>
             )}

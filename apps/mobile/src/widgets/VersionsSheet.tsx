@@ -10,6 +10,7 @@ const EDIT_NAMES: Record<EditOp['op'], string> = {
   replace: 'Color replaced',
   fill: 'Background filled',
   trim: 'Trimmed',
+  crop: 'Cropped',
   harden: 'Edges hardened',
   halftone: 'Halftone dots',
   despeckle: 'Specks dropped',

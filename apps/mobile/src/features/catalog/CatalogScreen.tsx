@@ -54,8 +54,8 @@ export default function CatalogScreen(): ReactElement {
   const header = (
     <Box gap={8}>
       {results && (
-        <Box row wrap gap={8} style={{ marginVertical: -8 }}>
-          <Text grow tone="secondary" figures role="status">
+        <Box row wrap justify="space-between" gap={8} style={{ marginVertical: -8 }}>
+          <Text tone="secondary" figures role="status">
             {countOf(results.total, 'product')}
           </Text>
           <Button

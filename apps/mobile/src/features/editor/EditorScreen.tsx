@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../widgets/ConfirmSheet';
 import { Pending } from '../../widgets/Pending';
 import { Screen } from '../../widgets/Screen';
 import { VersionsSheet } from '../../widgets/VersionsSheet';
+import { CropTool, cropOf, NO_CUTS } from './CropTool';
 import { EditorStage } from './EditorStage';
 import type { Replacement } from './replace-shader';
 import { BackgroundTool, CleanUpTool, type ColorSettings, ColorTool, type TapMode } from './tools';
@@ -18,6 +19,7 @@ const TITLE = 'Edit artwork';
 const TOOLS = [
   { value: 'background', label: 'Background' },
   { value: 'color', label: 'Color' },
+  { value: 'crop', label: 'Crop' },
   { value: 'cleanUp', label: 'Clean up' },
 ] as const;
 
@@ -27,20 +29,22 @@ function Editor({ start, widthIn }: { start: Artwork; widthIn: number | undefine
   const [tool, setTool] = useState<(typeof TOOLS)[number]['value']>('background');
   const [tapMode, setTapMode] = useState<TapMode>('remove');
   const [color, setColor] = useState<ColorSettings>({ from: '#FFFFFF', tol: 20 });
+  const [cuts, setCuts] = useState(NO_CUTS);
   const [isListing, setListing] = useState(false);
   const [afterDiscard, setAfterDiscard] = useState<{ run: () => void }>();
 
   const changeColor = (changes: Partial<ColorSettings>): void => setColor((now) => ({ ...now, ...changes }));
   const replacement: Replacement | undefined =
     tool === 'color' && color.to ? { op: 'replace', ...color, to: color.to } : undefined;
-  const hasUnsaved = Boolean(replacement) || steps.current !== steps.saved;
+  const crop = tool === 'crop' ? cropOf(cuts) : undefined;
+  const hasUnsaved = Boolean(replacement ?? crop) || steps.current !== steps.saved;
   const unlessUnsaved = (run: () => void): void => (hasUnsaved ? setAfterDiscard({ run }) : run());
   const leave = useLeaveEditor(hasUnsaved || Boolean(steps.last), (leaveWith) =>
     unlessUnsaved(() => leaveWith(steps.saved)),
   );
 
   async function save(): Promise<void> {
-    const version = await steps.save(replacement);
+    const version = await steps.save(replacement ?? crop);
     if (!version) return;
     toast('Saved as a new version');
     leave(version);
@@ -61,6 +65,7 @@ function Editor({ start, widthIn }: { start: Artwork; widthIn: number | undefine
           start={start}
           steps={steps}
           recoloring={tool === 'color' ? { replacement, onPick: (from) => changeColor({ from }) } : undefined}
+          kept={crop}
           onTap={(spot) => tool === 'background' && steps.mark({ ...spot, keep: tapMode === 'keep' })}
         />
       }
@@ -94,6 +99,14 @@ function Editor({ start, widthIn }: { start: Artwork; widthIn: number | undefine
           onApply={async () =>
             replacement && (await steps.apply(replacement)) && changeColor({ to: undefined })
           }
+        />
+      )}
+      {tool === 'crop' && (
+        <CropTool
+          cuts={cuts}
+          onChange={setCuts}
+          busy={steps.running === 'crop'}
+          onApply={async () => crop && (await steps.apply(crop)) && setCuts(NO_CUTS)}
         />
       )}
       {tool === 'cleanUp' && (

@@ -1,4 +1,4 @@
-import type { Artwork } from '@printshop/contract';
+import type { Artwork, Region } from '@printshop/contract';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -17,6 +17,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { BackdropPicker } from '../../widgets/BackdropPicker';
+import { CropShade } from './CropTool';
 import type { Eyedropper } from './ReplacePreview';
 import type { Replacement } from './replace-shader';
 import type { EditSteps } from './use-edit-steps';
@@ -32,10 +33,12 @@ interface Props {
   steps: EditSteps;
   /** Present while the color tool is open. */
   recoloring?: { replacement: Replacement | undefined; onPick: (color: string) => void };
+  /** What a crop that is being set would keep. */
+  kept?: Region;
   onTap: (spot: Spot) => void;
 }
 
-export function EditorStage({ start, steps, recoloring, onTap }: Props): ReactElement {
+export function EditorStage({ start, steps, recoloring, kept, onTap }: Props): ReactElement {
   const isWide = useIsWide();
   const colors = useColors();
   const [backdrop, setBackdrop] = useState<BackdropKind>('checker');
@@ -78,6 +81,7 @@ export function EditorStage({ start, steps, recoloring, onTap }: Props): ReactEl
             )}
             {/* The picture's edge, which a clear margin would otherwise hide. */}
             <Box border="measure" style={{ position: 'absolute', borderStyle: 'dashed', ...frame }} />
+            {kept && !isBefore && <CropShade kept={kept} frame={frame} />}
             {steps.running !== undefined && (
               <Box
                 role="status"

@@ -57,12 +57,17 @@ export function OrderItemCard({ item, order }: { item: OrderItem; order: Order }
         <Box grow>
           <Text variant="strong">{item.title}</Text>
           <Text variant="caption" tone="secondary">
-            {`${item.detail}\n${item.quantity} × ${formatCents(item.unitPriceCents)}`}
+            {item.detail}
           </Text>
+          <Box row wrap justify="space-between" style={{ columnGap: 8 }}>
+            <Text variant="caption" tone="secondary" figures>
+              {`${item.quantity} × ${formatCents(item.unitPriceCents)}`}
+            </Text>
+            <Text variant="strong" figures>
+              {formatCents(item.totalCents)}
+            </Text>
+          </Box>
         </Box>
-        <Text variant="strong" figures>
-          {formatCents(item.totalCents)}
-        </Text>
       </Box>
       <HeldItemNotice item={item} />
       <Divider />

@@ -29,8 +29,8 @@ export function DesignTable({ rows, product, table, fixAll }: Props): ReactEleme
   const [firstSized, ...othersSized] = rows.filter(({ id }) => sizing?.ids.includes(id));
   return (
     <Box gap={8}>
-      <Box row gap={8}>
-        <Text variant="heading" level={2} grow figures>
+      <Box row wrap gap={8}>
+        <Text variant="heading" level={2} figures style={{ flexGrow: 1 }}>
           {countOf(rows.length, 'design')}, {countOf(sum(rows.map((row) => row.quantity)), 'piece')}
         </Text>
         <Button kind="quiet" label="Clear" onPress={() => setClearing(true)} />
