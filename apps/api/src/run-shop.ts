@@ -26,7 +26,7 @@ export async function runShop(shop: Shop): Promise<RunningShop> {
   await shop.jobs.work(shop, workers);
   const refuseCommands = await acceptCommands(shop);
   // Loads behind the start, which does not wait for it.
-  const indexing = currentIndex(shop.db).catch((err) =>
+  const indexing = currentIndex(shop).catch((err) =>
     shop.log.error({ err }, 'The search index did not load'),
   );
   return {

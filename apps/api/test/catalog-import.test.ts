@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import { strToU8, zipSync } from 'fflate';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { applyCommittedSteps, commitChange, stageStep } from '../src/features/catalog';
+import { lockCatalog } from '../src/features/catalog/relist';
 import { OHIO, refusal } from './callers';
 import { importCatalog, OWN_HEADER, ownFile } from './catalog-files';
 import { testShop } from './test-shop';
@@ -42,6 +43,7 @@ describe('catalog import', () => {
     await shop.shop.db.execute(sql`update variants set discontinued = true`);
     await shop.shop.db.execute(sql`update products set offers = null, revision = revision + 1000`);
     await shop.shop.db.execute(sql`update catalog_state set version = version + 1000`);
+    await shop.shop.db.transaction((tx) => lockCatalog(tx, 1));
   });
   const load = (contents, options) => importCatalog(owner, contents, options);
   const search = (input = {}) => shop.guest().call('searchProducts', input);

@@ -6,8 +6,12 @@ import { catalogState } from '../../db/schema/catalog';
 export const valuesOf = (list: string[], type: 'text' | 'uuid'): SQL =>
   sql`(select value::${sql.raw(type)} from json_array_elements_text(${JSON.stringify(list)}::text::json))`;
 
+/** How often this process has raised the catalog's version, or tried to. */
+export const ownChanges = { count: 0 };
+
 /** Takes the catalog's lock until the transaction ends, and returns its version after adding `step`. */
 export async function lockCatalog(tx: Tx, step: 0 | 1): Promise<number> {
+  ownChanges.count += step;
   const rows = await tx
     .insert(catalogState)
     .values({ version: step })

@@ -7,13 +7,18 @@ import { currentIndex } from './search/current-index';
 import { searchProducts } from './search/search-products';
 
 export const handlers: Handler[] = [
-  handle('searchProducts', async ({ db }, { input }) => {
-    const index = await currentIndex(db);
-    return index.recentResults(JSON.stringify(input), () => searchProducts(index, input));
+  handle('searchProducts', async (shop, { input, reply }) => {
+    const index = await currentIndex(shop);
+    const [results, json] = index.recentResults(JSON.stringify(input), () => {
+      const found = searchProducts(index, input);
+      return [found, JSON.stringify(found)];
+    });
+    void reply.type('application/json; charset=utf-8').serializer(() => json);
+    return results;
   }),
   handle('getProduct', ({ db }, { input }) => readProduct(db, input.id)),
-  handle('getCatalogSummary', async ({ db }) => {
-    const { summary } = await currentIndex(db);
+  handle('getCatalogSummary', async (shop) => {
+    const { summary } = await currentIndex(shop);
     return { items: summary, total: summary.length };
   }),
   handle('getIllustration', async (_shop, { input: { shape, color, side, format }, reply }) => {

@@ -3,6 +3,8 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../../../db/database';
 import { prepared } from '../../../db/prepared';
 import { catalogState, products } from '../../../db/schema/catalog';
+import type { Shop } from '../../../shop';
+import { ownChanges } from '../relist';
 import { shareRuns } from '../share-runs';
 import { applyCommittedSteps } from '../staged-change';
 import { buildSearchIndex, type Entry, Numbering, perFacet, type SearchIndex, toEntry } from './search-index';
@@ -19,12 +21,20 @@ class Follower {
   private known?: { version: number; index: SearchIndex };
   private readonly entries = new Map<string, Entry>();
   private readonly numberings = perFacet(() => new Numbering());
-  readonly catchUp = shareRuns(() => this.readChanges());
+  private seenOwnChanges = -1;
+  readonly catchUp = shareRuns(async () => {
+    const { count } = ownChanges;
+    const index = await this.readChanges();
+    this.seenOwnChanges = count;
+    return index;
+  });
 
   constructor(private readonly db: Db) {}
 
-  async current(): Promise<SearchIndex> {
+  async current(isEmbedded: boolean): Promise<SearchIndex> {
     const old = this.known?.index;
+    // No other process can change an embedded database. A read of it waits for the transaction that raised the count.
+    if (old && isEmbedded && this.seenOwnChanges === ownChanges.count) return old;
     return this.longChanges > 0 && old?.entries.length ? old : this.catchUp();
   }
 
@@ -70,10 +80,10 @@ const followers = new WeakMap<Db, Follower>();
  * This process's search index, holding every change that any process had made by the time of the call.
  * Only while a long change is being saved or taken in is it the one from before that change.
  */
-export function currentIndex(db: Db): Promise<SearchIndex> {
+export function currentIndex({ db, config }: Pick<Shop, 'db' | 'config'>): Promise<SearchIndex> {
   const follower = followers.get(db) ?? new Follower(db);
   followers.set(db, follower);
-  return follower.current();
+  return follower.current(!config.DATABASE_URL);
 }
 
 /** Search answers from the old index until `change` has ended and the new one is ready, and only then does this end. */

@@ -99,6 +99,9 @@ export function toEntry(row: IndexedRow, numberings: Numberings): Entry {
   };
 }
 
+/** Writing the JSON costs a fifth of a search, so it is kept too. */
+type WrittenResults = [results: ProductResults, json: string];
+
 /** Holds no stock, so sales never make it stale. */
 export interface SearchIndex {
   /** Those with the most variants first, which is how a supplier's staples stand out. */
@@ -115,7 +118,7 @@ export interface SearchIndex {
   facetOrders: Record<FacetName, number[]>;
   summary: Reply<'getCatalogSummary'>['items'];
   /** Customers ask much the same things. A change makes a new index, so these are never stale. */
-  recentResults: (key: string, search: () => ProductResults) => ProductResults;
+  recentResults: (key: string, search: () => WrittenResults) => WrittenResults;
 }
 
 const byName = new Intl.Collator('en-US').compare;

@@ -123,9 +123,10 @@ function toCard(sieve: Sieve, position: number, colorWords: string[]): ProductCa
   const entry = sieve.index.entries[position] as Entry;
   const places: number[] = [];
   const priceFromCents = sieve.sift(position, places);
-  const passed = entry.swatches.filter((_, place) => places.includes(place));
-  const isNamed = ({ name }: Swatch): boolean => colorWords.some((word) => name.toLowerCase().includes(word));
-  const swatch = passed.find(isNamed) ?? (passed[0] as Swatch);
+  const named = places.filter((place) =>
+    colorWords.some((word) => entry.swatches[place]?.name.toLowerCase().includes(word)),
+  );
+  const swatch = entry.swatches[Math.min(...(named.length > 0 ? named : places))] as Swatch;
   const { id, kind, brand, styleNumber, style, name, shape } = entry.basics;
   return {
     id,
@@ -175,7 +176,7 @@ function findHits(
     bound = hits[needed - 1] as number;
   }
   const onPage = [...inOrder(hits).subarray(needed - PAGE_SIZE, needed)];
-  return { shown: onPage.map((hit) => hit - Math.floor(hit / POSITIONS) * POSITIONS), total };
+  return { shown: onPage.map((hit) => hit & (POSITIONS - 1)), total };
 }
 
 export function searchProducts(index: SearchIndex, search: ProductSearch): ProductResults {
