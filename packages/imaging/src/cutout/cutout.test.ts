@@ -60,6 +60,16 @@ describe('artwork', () => {
     expect([alphaAt(cutout, { x: 0.5, y: 0.5 }), alphaAt(cutout, { x: 0.02, y: 0.02 })]).toEqual([alpha, 0]);
   });
 
+  test('on a faint checkerboard, a white stays and a hole goes', async () => {
+    const ball =
+      '<path fill-rule="evenodd" d="M100 100h800v800H100zM600 400h200v200H600z" fill="#111"/><rect x="200" y="480" width="300" height="30" fill="#fff"/>';
+    const cutout = await removeBackground(
+      await upload(ball, BACKDROPS.checkerboard.replace('#ccc', '#e8e8e8')),
+    );
+    const along = (...xs) => xs.map((x) => alphaAt(cutout, { x, y: 0.495 }));
+    expect(along(0.3, 0.32, 0.34, 0.68, 0.7)).toEqual([255, 255, 255, 0, 0]);
+  });
+
   test('a picture that is already transparent comes back as it was', async () => {
     const image = await toRaster(
       draw(`<circle cx="500" cy="500" r="480" fill="#fff" opacity=".4"/>${LOGO}`, 300),
