@@ -68,8 +68,10 @@ export default function HomeScreen(): ReactElement {
       </Box>
       <RecentOrders />
       <Section title="Start an order">
-        <ProductTiles />
-        <ManyDesigns />
+        <Box gap={12}>
+          <ProductTiles />
+          <ManyDesigns />
+        </Box>
       </Section>
       <CreditCard />
     </Screen>
