@@ -164,6 +164,8 @@ describe('reading a roster', () => {
     'Name,Number,Size\nDe la Peña,07,XXL\nLee,00,Youth Medium',
     'Spring team\n\nShirt Size;#;First name;Last name\n2X;07;Ana;De la Peña\nYM;00;Bo;Lee\n',
     'De la Peña\t07\t2XL\r\nLee\t00\tym',
+    'Name,Number,Size\nDe la Peña,07,2XL\nLee,00,YM\nTotal,2,',
+    '```\nName,Number,Size\nDe la Peña,07,2XL\nLee,00,YM\n```',
     '#07 De la Peña xxl\nLee 00 YM',
   ])('%j', async (text) => {
     expect((await read(text)).roster).toMatchObject([
@@ -176,6 +178,7 @@ describe('reading a roster', () => {
     ['Ana,Peña,7,M', /More than one column could be the name/],
     ['Name,Number,Size\nPeña, Jr.,7,M', /Row 2 has more cells/],
     ['Name,Qty\nLee,two', /Row 2, quantity/],
+    ['Name,Number\n#REF!,7', /spreadsheet error/],
     ['', /no names/],
   ])('refuses %j', async (text, message) => {
     expect((await refusal(read(text))).message).toMatch(message);

@@ -49,7 +49,9 @@ function Brand(): ReactElement {
 function CartAndAccount({ hasBell = true }: { hasBell?: boolean }): ReactElement {
   const navigation = useNavigate();
   const isSignedIn = useIsSignedIn();
-  const lines = useQuery('getCart', undefined, { skip: !isSignedIn }).data?.lines.length ?? 0;
+  const lines =
+    useQuery('getCart', undefined, { skip: !isSignedIn }).data?.lines.filter((line) => !line.jobIndex)
+      .length ?? 0;
   const unread = useQuery('listNotifications', {}, { skip: !isSignedIn }).data?.unread ?? 0;
   return (
     <Box row>

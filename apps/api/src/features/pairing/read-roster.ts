@@ -22,7 +22,8 @@ async function rowsOf(table: Table): Promise<TableRow[]> {
   for await (const batch of table.batches) {
     if (rows.length + batch.length > MAX_ROSTER_ROWS)
       throw new ApiError('over_limit', 'A roster holds 1,000 rows. Split it in two.');
-    rows.push(...batch);
+    // Text copied from a chat may come inside a code fence.
+    rows.push(...batch.filter(({ cells }) => !cells[0]?.startsWith('```')));
   }
   if (rows.length === 0) throw new TableError('There are no names or numbers in this roster.');
   return rows;
@@ -32,6 +33,8 @@ function toRosterRow({ number: row, cells }: TableRow, columns: Columns): Roster
   const cell = (field: Field): string =>
     (cells[columns[field] ?? -1] ?? '').replace(/\s+/g, ' ').normalize('NFC');
   const [size, quantity] = [cell('size'), cell('quantity') || '1'];
+  if (/^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!)$/.test(cell('name')))
+    throw new TableError(`Row ${row} has the spreadsheet error ${cell('name')} for a name.`);
   const parsed = rosterRow.safeParse({
     row,
     name: cell('name'),
@@ -106,13 +109,23 @@ async function readHeadless(path: string, folder: string): Promise<ReadRoster> {
   };
 }
 
+function withoutTotals({ roster, notes }: ReadRoster): ReadRoster {
+  const totals = roster.filter(
+    ({ name, size }) => /^(grand |sub)?totals?:?$/i.test(name) && !(size && isSize(size)),
+  );
+  return {
+    roster: roster.filter((row) => !totals.includes(row)),
+    notes: [...notes, ...totals.slice(0, 12).map(({ row }) => `Row ${row} is a total, and was left out.`)],
+  };
+}
+
 /** Reads a CSV, an XLSX or pasted text. `folder` is scratch space. */
 export async function readRoster(path: string, folder: string): Promise<ReadRoster> {
   try {
     const table =
       (await readTable(path, { isHeader: (keys) => countKnown(keys) >= 2 })) ??
       (await readTable(path, { isHeader: (keys) => countKnown(keys) === 1 }));
-    return await (table ? readHeaded(table) : readHeadless(path, folder));
+    return withoutTotals(await (table ? readHeaded(table) : readHeadless(path, folder)));
   } catch (error) {
     throw error instanceof TableError ? new ApiError(error.code, error.message) : error;
   }

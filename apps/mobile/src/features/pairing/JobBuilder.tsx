@@ -15,7 +15,15 @@ import { type Quantities, SizeGrid } from '../../widgets/SizeGrid';
 import { Swatches } from '../../widgets/Swatches';
 import { AmountRow } from '../../widgets/TotalsCard';
 import { DesignsSection } from './DesignsSection';
-import { countRoster, draftFrom, letteringOf, placementsOf, sizeIn, withRoster } from './job-draft';
+import {
+  countRoster,
+  countsInStock,
+  draftFrom,
+  letteringOf,
+  placementsOf,
+  sizeIn,
+  withRoster,
+} from './job-draft';
 import { LetteringFields } from './LetteringFields';
 import { MockUp } from './MockUp';
 import { OptionChips } from './OptionChips';
@@ -59,12 +67,13 @@ export function JobBuilder({ product, shop, finishes, finish, cartLines, lines }
   const swatch = (product.swatches.find(({ name }) => name === draft.color) ?? product.swatches[0]) as Swatch;
   const variants = product.variants.filter(({ color }) => color === swatch.name);
   const sizes = variants.map(({ size }) => size);
-  const picked = variants.filter(({ size }) => draft.counts[size]);
-  const pieces = sum(picked.map(({ size }) => draft.counts[size] ?? 0));
+  const counts = countsInStock(draft, variants);
+  const picked = variants.filter(({ size }) => counts[size]);
+  const pieces = sum(picked.map(({ size }) => counts[size] ?? 0));
   const fitsOf = (of: typeof variants): Fit[] => of.map(({ size }) => fitOf(product, size, shop.placements));
   const fit = (shownFit(fitsOf(picked)) ?? shownFit(fitsOf(variants))) as Fit;
   const adultFit = fitOf({ ...product, name: '' }, 'L', shop.placements);
-  const lettering = letteringOf(draft, adultFit, swatch.hex, finish);
+  const lettering = letteringOf(draft, adultFit, swatch.hex, finishes[0] ?? finish);
   const { roster, followSizes, pressed } = draft;
   const [wantedIndex, setShownIndex] = useState(0);
   const shownIndex = wantedIndex < roster.length ? wantedIndex : 0;
@@ -73,7 +82,7 @@ export function JobBuilder({ product, shop, finishes, finish, cartLines, lines }
   const standIn = variants.find(({ size }) => fitOf(product, size, shop.placements).group === fit.group);
   const garments = (picked.length > 0 || !standIn ? picked : [standIn]).map(({ sku, size }) => ({
     sku,
-    quantity: draft.counts[size] || 1,
+    quantity: counts[size] || 1,
   }));
   const designs = draft.designs.map(({ lineId: _replaced, ...design }) => design);
   const job = {
@@ -211,11 +220,19 @@ export function JobBuilder({ product, shop, finishes, finish, cartLines, lines }
           value={lettering.placement}
           onChange={(placement) => change({ lettering: { ...draft.lettering, placement } })}
         />
+        {finishes.length > 1 && (
+          <OptionChips
+            label="Finish of the names"
+            options={finishes.map(({ id, name }) => ({ value: id, label: name }))}
+            value={lettering.transferProductId}
+            onChange={(transferProductId) => change({ lettering: { ...draft.lettering, transferProductId } })}
+          />
+        )}
       </RosterSection>
       <Section title="Sizes and quantities">
         <SizeGrid
           variants={variants}
-          quantities={Object.fromEntries(variants.map(({ sku, size }) => [sku, draft.counts[size] ?? 0]))}
+          quantities={Object.fromEntries(variants.map(({ sku, size }) => [sku, counts[size] ?? 0]))}
           onChange={(sku, count) =>
             change({
               counts: { ...draft.counts, [variants.find((each) => each.sku === sku)?.size ?? '']: count },

@@ -45,6 +45,7 @@ export default function NamesScreen(): ReactElement {
     <Screen
       narrow={!sample}
       title="Names and numbers"
+      actions={null}
       pinned={
         sample && (
           <Box grow={isWide} gap={4} padX={isWide ? 0 : 16}>

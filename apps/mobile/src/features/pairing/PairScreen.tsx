@@ -56,7 +56,11 @@ export default function PairScreen(): ReactElement {
           icon={PackageX}
           message={variant ? `The shop has no transfer for ${blank.name}.` : `${blank.name} is discontinued.`}
         >
-          <Button kind="primary" label="Choose another blank" onPress={() => navigation.replace('Pair')} />
+          <Button
+            kind="primary"
+            label="Choose another blank"
+            onPress={() => navigation.replace('Pair', { jobId })}
+          />
         </EmptyState>
       </Screen>
     );

@@ -114,18 +114,31 @@ export function countRoster(roster: RosterRow[], sizes: string[]): SizeCounts {
   return counts;
 }
 
-/** A first roster sets the grid. After that the grid moves with the roster, and keeps any spare blanks. */
+/** The grid moves with the roster. A new row takes a spare blank before it adds one. */
 export function withRoster(draft: JobDraft, rows: RosterRow[], sizes: string[]): Partial<JobDraft> {
   const roster = rows.map((row) => ({ ...row, size: sizeIn(sizes, row.size) ?? row.size }));
   const [before, after] = [countRoster(draft.roster, sizes), countRoster(roster, sizes)];
-  if (roster.length === 0) return { roster };
-  const isFirst = draft.roster.length === 0;
   const counts = sizes.map((size) => {
-    const spare = Math.max(
-      0,
-      (draft.counts[size] ?? 0) - (isFirst ? (after[size] ?? 0) : (before[size] ?? 0)),
-    );
-    return [size, (after[size] ?? 0) + spare];
+    const named = after[size] ?? 0;
+    const removed = Math.max(0, (before[size] ?? 0) - named);
+    return [size, Math.max(named, (draft.counts[size] ?? 0) - removed)];
   });
   return { roster, counts: Object.fromEntries(counts) };
+}
+
+/** The grid within this color's stock. What the roster needs is left in, so that its rows are flagged. */
+export function countsInStock(
+  { counts, roster }: JobDraft,
+  variants: CatalogProduct['variants'],
+): SizeCounts {
+  const named = countRoster(
+    roster,
+    variants.map(({ size }) => size),
+  );
+  return Object.fromEntries(
+    variants.map(({ size, stock }) => [
+      size,
+      Math.min(counts[size] ?? 0, Math.max(stock ?? Infinity, named[size] ?? 0)),
+    ]),
+  );
 }
