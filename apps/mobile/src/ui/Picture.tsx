@@ -39,10 +39,11 @@ export function Thumb({
   size?: number;
 }): ReactElement {
   const shape = size ? { width: size, height: size } : ({ width: '100%', aspectRatio: 1 } as const);
-  if (!url)
+  // Only artwork has transparency worth showing. A blank's drawing sits on the catalog's backdrop.
+  if (!url || url.includes('/illustrations/'))
     return (
       <Box fill="well" radius="control" align="center" justify="center" style={shape}>
-        <Icon icon={ImageOff} tone="secondary" />
+        {url ? <Picture url={url} label={label} /> : <Icon icon={ImageOff} tone="secondary" />}
       </Box>
     );
   return (
