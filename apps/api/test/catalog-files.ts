@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { strToU8, zipSync } from 'fflate';
 
 export const OWN_HEADER =
   'kind,brand,style_number,style,name,description,color,size,sku,price,stock,weight_oz,image';
@@ -39,4 +40,21 @@ export async function importCatalog(owner, contents, options = {}) {
     run = await owner.call('getCatalogImport', { id: run.id });
   }
   return run;
+}
+
+export function workbook(rows) {
+  const strings = [];
+  const cell = (value) =>
+    typeof value === 'number'
+      ? `<c><v>${value.toPrecision(17)}</v></c>`
+      : `<c t="s"><v>${strings.push(value) - 1}</v></c>`;
+  const sheet = rows.map((row) => `<row>${row.map(cell).join('')}</row>`).join('');
+  const parts = {
+    'xl/workbook.xml': '<workbook xmlns:r="r"><sheets><sheet name="One" r:id="a"/></sheets></workbook>',
+    'xl/_rels/workbook.xml.rels':
+      '<Relationships><Relationship Id="a" Target="worksheets/one.xml"/></Relationships>',
+    'xl/worksheets/one.xml': `<worksheet><sheetData>${sheet}</sheetData></worksheet>`,
+    'xl/sharedStrings.xml': `<sst>${strings.map((text) => `<si><t>${text}</t></si>`).join('')}</sst>`,
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
 }

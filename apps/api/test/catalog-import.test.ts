@@ -4,12 +4,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
-import { strToU8, zipSync } from 'fflate';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { applyCommittedSteps, commitChange, stageStep } from '../src/features/catalog';
 import { lockCatalog } from '../src/features/catalog/relist';
 import { OHIO, refusal } from './callers';
-import { importCatalog, OWN_HEADER, ownFile } from './catalog-files';
+import { importCatalog, OWN_HEADER, ownFile, workbook } from './catalog-files';
 import { testShop } from './test-shop';
 
 const SANMAR = `\uFEFFUNIQUE_KEY,PRODUCT_TITLE,PRODUCT_DESCRIPTION,STYLE#,CATEGORY_NAME,COLOR_NAME,SIZE,QTY,PIECE_WEIGHT,PIECE_PRICE,MILL,PRODUCT_STATUS,MAP_PRICING,FRONT_MODEL_IMAGE_URL
@@ -17,23 +16,6 @@ const SANMAR = `\uFEFFUNIQUE_KEY,PRODUCT_TITLE,PRODUCT_DESCRIPTION,STYLE#,CATEGO
 11,Larkmoor &#174; Silk Polo. K5,Soft &amp; light,K5,Tall,Navy,XXL,40,0.5,10.00,Larkmoor,Regular,NA,https://example.test/k5.jpg
 12,Larkmoor &#174; Silk Polo. K5,Soft &amp; light,K5,Polos,Navy,S,7,0.5,8.00,Larkmoor,Regular,12.50,k5.jpg
 `;
-
-function workbook(rows) {
-  const strings = [];
-  const cell = (value) =>
-    typeof value === 'number'
-      ? `<c><v>${value.toPrecision(17)}</v></c>`
-      : `<c t="s"><v>${strings.push(value) - 1}</v></c>`;
-  const sheet = rows.map((row) => `<row>${row.map(cell).join('')}</row>`).join('');
-  const parts = {
-    'xl/workbook.xml': '<workbook xmlns:r="r"><sheets><sheet name="One" r:id="a"/></sheets></workbook>',
-    'xl/_rels/workbook.xml.rels':
-      '<Relationships><Relationship Id="a" Target="worksheets/one.xml"/></Relationships>',
-    'xl/worksheets/one.xml': `<worksheet><sheetData>${sheet}</sheetData></worksheet>`,
-    'xl/sharedStrings.xml': `<sst>${strings.map((text) => `<si><t>${text}</t></si>`).join('')}</sst>`,
-  };
-  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
-}
 
 describe('catalog import', () => {
   const shop = testShop();

@@ -14,9 +14,13 @@ export const SCHEMA_VERSION = migrations.length;
 export const newerThanProgram = (what: string): SetUpError =>
   new SetUpError(`This ${what} was written by a newer release. Upgrade printshop to open it.`);
 
-/** Zero for an empty database. Holds the migration lock, so processes that start together take turns. */
+/** Held until the transaction ends, so that processes that start together take turns. */
+export const lockSchema = (tx: Tx): Promise<unknown> =>
+  tx.execute(sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+
+/** Zero for an empty database. Takes the schema's lock. */
 export async function schemaVersionOf(tx: Tx): Promise<number> {
-  await tx.execute(sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await lockSchema(tx);
   await tx.execute(sql`create schema if not exists printshop`);
   await tx.execute(sql`create table if not exists printshop.migrations (version integer primary key)`);
   return only((await tx.execute<{ count: number }>(sql`select count(*)::int from printshop.migrations`)).rows)
